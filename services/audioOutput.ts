@@ -1,0 +1,2 @@
+/** The live audio graph for processed output. */
+export type AudioOutput = object;
