@@ -1,0 +1,132 @@
+import type { ColorMatrix } from '@/lib/export/types';
+import { getCacheKey } from '@/lib/library/cacheKey';
+import type { VideoItem } from '@/lib/library/types';
+import type { Services } from '@/services';
+import { hashText } from '@/utils/hash';
+
+const MAX_FILE_COUNT = 1_500;
+const MAX_CONCURRENT_COUNT = 3;
+const POSTER_SIZE_PX = 480;
+const POSTER_POSITION_RATIO = 0.15;
+
+export interface ThumbnailOptions {
+  /** Defaults to the poster frame. */
+  positionMs?: number;
+  maxSizePx?: number;
+  isExact?: boolean;
+  colorMatrix?: ColorMatrix;
+  /** A prepared copy to decode in place of `video.uri`. */
+  sourceUri?: string;
+}
+
+/** JPEG files in a cache of bounded size, from which the least recently used file is evicted. */
+export interface ThumbnailsStore {
+  getCachedUri(video: VideoItem, options?: ThumbnailOptions): string | null;
+  /** Resolves with null when the frame cannot be decoded, or when `signal` aborts before the decoding starts. */
+  loadUri(video: VideoItem, options?: ThumbnailOptions, signal?: AbortSignal): Promise<string | null>;
+  clear(): Promise<void>;
+}
+
+function getFileName(
+  video: VideoItem,
+  { positionMs, maxSizePx, isExact, colorMatrix }: ThumbnailOptions,
+): string {
+  return `${getCacheKey(video)}-${hashText(JSON.stringify([positionMs, maxSizePx, isExact, colorMatrix]))}.jpg`;
+}
+
+export function createThumbnailsStore({
+  fileSystem,
+  thumbnails,
+}: Pick<Services, 'fileSystem' | 'thumbnails'>): ThumbnailsStore {
+  /** In order of use, oldest first. */
+  const urisByFileName = new Map<string, string>();
+  const jobsByFileName = new Map<string, Promise<string | null>>();
+  const waitingJobs: (() => void)[] = [];
+  let runningCount = 0;
+  let indexing: Promise<void> | undefined;
+
+  async function indexFiles(): Promise<void> {
+    const files = await fileSystem.listFiles('thumbnails').catch(() => []);
+    files.sort((first, second) => first.modifiedAtMs - second.modifiedAtMs);
+    for (const { name, uri } of files) urisByFileName.set(name, uri);
+  }
+
+  function markUsed(fileName: string, uri: string): string {
+    urisByFileName.delete(fileName);
+    urisByFileName.set(fileName, uri);
+    return uri;
+  }
+
+  async function evictFiles(keptCount: number): Promise<void> {
+    for (const [fileName, uri] of urisByFileName) {
+      if (urisByFileName.size <= keptCount) return;
+      urisByFileName.delete(fileName);
+      await fileSystem.deleteFile(uri);
+    }
+  }
+
+  async function createFile(
+    fileName: string,
+    video: VideoItem,
+    options: ThumbnailOptions,
+  ): Promise<string | null> {
+    try {
+      const outputUri = fileSystem.getFileUri('thumbnails', fileName);
+      await thumbnails.createThumbnail({
+        sourceUri: options.sourceUri ?? video.uri,
+        positionMs: options.positionMs ?? Math.round(video.durationMs * POSTER_POSITION_RATIO),
+        maxSizePx: options.maxSizePx ?? POSTER_SIZE_PX,
+        isExact: options.isExact ?? false,
+        colorMatrix: options.colorMatrix ?? null,
+        outputUri,
+      });
+      markUsed(fileName, outputUri);
+      await evictFiles(MAX_FILE_COUNT);
+      return outputUri;
+    } catch {
+      return null;
+    } finally {
+      jobsByFileName.delete(fileName);
+    }
+  }
+
+  async function acquireSlot(): Promise<void> {
+    if (runningCount < MAX_CONCURRENT_COUNT) runningCount += 1;
+    else await new Promise<void>((resolve) => waitingJobs.push(resolve));
+  }
+
+  function releaseSlot(): void {
+    const startNextJob = waitingJobs.shift();
+    if (startNextJob) startNextJob();
+    else runningCount -= 1;
+  }
+
+  return {
+    getCachedUri: (video, options = {}) => urisByFileName.get(getFileName(video, options)) ?? null,
+
+    async loadUri(video, options = {}, signal) {
+      if (video.isCloudOnly) return null;
+      await (indexing ??= indexFiles());
+      const fileName = getFileName(video, options);
+      const cachedUri = urisByFileName.get(fileName);
+      if (cachedUri) return markUsed(fileName, cachedUri);
+
+      await acquireSlot();
+      try {
+        if (signal?.aborted) return null;
+        const existingResult = urisByFileName.get(fileName) ?? jobsByFileName.get(fileName);
+        if (existingResult) return await existingResult;
+        const job = createFile(fileName, video, options);
+        jobsByFileName.set(fileName, job);
+        return await job;
+      } finally {
+        releaseSlot();
+      }
+    },
+
+    async clear() {
+      await (indexing ??= indexFiles());
+      await evictFiles(0);
+    },
+  };
+}
