@@ -1,0 +1,5 @@
+import type { ByteSource, TimeRange } from '../types';
+
+export async function snapToKeyframes(source: ByteSource, range: TimeRange): Promise<TimeRange> {
+  return range;
+}
