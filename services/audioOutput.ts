@@ -1,2 +1,2 @@
-/** The live audio graph for processed output. */
-export type AudioOutput = object;
+/** Declared in `lib/`, because the sync controller consumes them. */
+export type { AudioGraph, AudioOutput, PcmQueue, PcmQueueOptions } from '@/lib/audio/graphTypes';

@@ -1,0 +1,11 @@
+import { SAMPLE_RATE_HZ } from './types';
+
+export const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
+
+export function convertMsToFrames(timeMs: number): number {
+  return Math.round(timeMs * FRAMES_PER_MS);
+}
+
+export function convertDbToGain(levelDb: number): number {
+  return 10 ** (levelDb / 20);
+}
