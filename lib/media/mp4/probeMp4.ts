@@ -1,0 +1,63 @@
+import type { ContainerInfo, TrackDescription } from '../containerInfo';
+import { snapFrameRate } from '../frameRate';
+import type { ByteSource, Container, TrackInfo } from '../types';
+import { getRequiredBox, readFields } from './boxes';
+import { type FragmentTiming, readFragmentTimings } from './fragments';
+import { listSubtitleTracks, type Mp4Movie, type Mp4Track, readMovie } from './movie';
+import { parseAudioEntry, parseSubtitleEntry, parseVideoEntry } from './sampleEntries';
+
+function getContainer(brand: string): Container {
+  if (brand === '' || brand === 'qt  ') return 'mov';
+  return brand.startsWith('3g') ? '3gp' : 'mp4';
+}
+
+function describeTrack({ trackId, language, name, isEnabled }: Mp4Track): TrackDescription<TrackInfo> {
+  return { trackId, language, name, isDefault: isEnabled };
+}
+
+/** The average rate, since phones and screen recorders vary the duration of frames. */
+async function readFrameRate(source: ByteSource, track: Mp4Track, timing?: FragmentTiming): Promise<number> {
+  const reader = (await readFields(source, getRequiredBox(track.sampleTables, 'stts'))).skip(8);
+  let { sampleCount, sampleTicks } = timing ?? { sampleCount: 0, sampleTicks: 0 };
+  while (reader.remainingBytes >= 8) {
+    const runLength = reader.readUint(4);
+    const runTicks = runLength * reader.readUint(4);
+    // A muxer has no next frame to time the last one by, so it writes 0 or pads it to the end of the sound.
+    if (reader.remainingBytes === 0 && runLength === 1 && sampleCount > 1) break;
+    sampleCount += runLength;
+    sampleTicks += runTicks;
+  }
+  return snapFrameRate((sampleCount * track.timescale) / sampleTicks);
+}
+
+function getDurationMs(movie: Mp4Movie, timings: Map<number, FragmentTiming>): number {
+  const trackDurationsMs = movie.tracks.map(({ trackId, timescale, durationMs }) => {
+    const { startTicks = 0, endTicks = 0 } = timings.get(trackId) ?? {};
+    const initialMs = Math.min(durationMs, (startTicks * 1000) / timescale);
+    return Math.max(durationMs, initialMs + ((endTicks - startTicks) * 1000) / timescale);
+  });
+  // The movie's duration allows for edit lists, but not for fragments.
+  return (timings.size === 0 && movie.durationMs) || Math.max(0, ...trackDurationsMs);
+}
+
+export async function probeMp4(source: ByteSource): Promise<ContainerInfo> {
+  const movie = await readMovie(source);
+  const timings = await readFragmentTimings(source, movie);
+  const videoTrack = movie.tracks.find((track) => track.handler === 'vide');
+  return {
+    container: getContainer(movie.brand),
+    durationMs: getDurationMs(movie, timings),
+    captureTimeMs: movie.creationTimeMs,
+    video: videoTrack && {
+      ...parseVideoEntry(videoTrack),
+      frameRate: await readFrameRate(source, videoTrack, timings.get(videoTrack.trackId)),
+    },
+    audioTracks: movie.tracks
+      .filter((track) => track.handler === 'soun')
+      .map((track) => ({ ...describeTrack(track), ...parseAudioEntry(track) })),
+    subtitleTracks: listSubtitleTracks(movie).map((track) => ({
+      ...describeTrack(track),
+      ...parseSubtitleEntry(track),
+    })),
+  };
+}
