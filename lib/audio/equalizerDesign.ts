@@ -9,6 +9,7 @@ const TREBLE_FREQUENCY_HZ = 4_000;
 /** A bandwidth of one octave. */
 const BAND_Q = Math.SQRT2;
 const SOLVER_ITERATION_COUNT = 6;
+const CURVE_POINTS_PER_OCTAVE = 10;
 
 /** Twelve points an octave, from 7.8 Hz to 22.6 kHz. Every band frequency is one of them. */
 const HEADROOM_FREQUENCIES_HZ = Array.from(
@@ -56,4 +57,12 @@ export function designBiquads(filters: FilterDesign[]): BiquadCoefficients[] {
 /** The attenuation that keeps every frequency at or below its original level. */
 export function getHeadroomDb(biquads: BiquadCoefficients[]): number {
   return Math.max(0, ...HEADROOM_FREQUENCIES_HZ.map((frequencyHz) => getResponseDb(biquads, frequencyHz)));
+}
+
+/** The response before headroom, evenly spaced in pitch from half an octave below the bands to half above. */
+export function getResponseCurveDb(gains: EqualizerGains): number[] {
+  const biquads = designBiquads(designEqualizer(gains));
+  return Array.from({ length: BAND_FREQUENCIES_HZ.length * CURVE_POINTS_PER_OCTAVE + 1 }, (_, index) =>
+    getResponseDb(biquads, BAND_FREQUENCIES_HZ[0] * 2 ** (index / CURVE_POINTS_PER_OCTAVE - 0.5)),
+  );
 }

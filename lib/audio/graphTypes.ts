@@ -29,6 +29,7 @@ export interface AudioGraph {
   /** Ramps to the new values. `outputGain` applies last, after the soft clip. */
   setParameters(parameters: AudioParameters, outputGain: number): void;
   startQueue(options: PcmQueueOptions): PcmQueue;
+  /** Never rejects: a failure goes to `onError`. */
   resume(): Promise<void>;
   /** Takes effect once every queue has faded out, as `close` does. */
   suspend(): void;

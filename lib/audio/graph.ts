@@ -1,0 +1,84 @@
+import { createEffectChain } from './effectChain';
+import type { AudioGraph, PcmQueue, PcmQueueOptions } from './graphTypes';
+import type { AudioParameters } from './parameters';
+import type { GraphBackend } from './webAudioTypes';
+
+/** Covers the audio thread's current callback and the time to fill the queue. */
+const SCHEDULING_MARGIN_MS = 40;
+const FADE_TIME_CONSTANT_S = 0.003;
+/** Ten time constants, after which the level is below −80 dB. */
+const FADE_DURATION_S = 0.03;
+
+/** The graph of the phone and of the preview, on the nodes that `backend` supplies. */
+export function createAudioGraph(backend: GraphBackend, onError: (error: unknown) => void): AudioGraph {
+  const { context } = backend;
+  const effectChain = createEffectChain(context, backend.destination);
+  let requestedState: 'running' | 'suspended' | 'closed' = 'suspended';
+  let lastStateChange = Promise.resolve();
+  let activeQueueCount = 0;
+  let settings: { parameters: AudioParameters; outputGain: number } | null = null;
+
+  function applySettings(): void {
+    if (settings) effectChain.setParameters(settings.parameters, settings.outputGain, activeQueueCount > 0);
+  }
+
+  /** react-native-audio-api runs state changes on a thread pool, where a later one can overtake an earlier one. */
+  function enqueueStateChange(changeState: () => Promise<void>): Promise<void> {
+    lastStateChange = lastStateChange.then(changeState).catch(onError);
+    return lastStateChange;
+  }
+
+  function applyStateWhenIdle(): void {
+    if (activeQueueCount > 0) return;
+    if (requestedState === 'suspended') void enqueueStateChange(() => context.suspend());
+    if (requestedState === 'closed') void enqueueStateChange(() => context.close());
+  }
+
+  function startQueue({ startTimeMs, ...sourceOptions }: PcmQueueOptions): PcmQueue {
+    const startTime = startTimeMs / 1000;
+    applySettings();
+    const fadeNode = context.createGain();
+    fadeNode.gain.setValueAtTime(0, context.currentTime);
+    fadeNode.gain.setTargetAtTime(1, startTime, FADE_TIME_CONSTANT_S);
+    fadeNode.connect(effectChain.input);
+    const source = backend.startSource({ ...sourceOptions, startTime, destination: fadeNode });
+    activeQueueCount += 1;
+
+    return {
+      enqueue: source.enqueue,
+      stop(timeMs) {
+        const stopTime = Math.max(timeMs / 1000, startTime);
+        fadeNode.gain.setTargetAtTime(0, stopTime, FADE_TIME_CONSTANT_S);
+        source.stop(stopTime + FADE_DURATION_S, () => {
+          fadeNode.disconnect();
+          activeQueueCount -= 1;
+          applyStateWhenIdle();
+        });
+      },
+    };
+  }
+
+  return {
+    getTimeMs: () => context.currentTime * 1000,
+    getLatencyMs: backend.getOutputLatencyMs,
+    getLeadTimeMs: (speed) => SCHEDULING_MARGIN_MS + backend.getSourceLatencyMs(speed),
+    startQueue,
+    setParameters(parameters, outputGain) {
+      settings = { parameters, outputGain };
+      // An idle graph consumes no automation events, and react-native-audio-api holds at most 64 of them.
+      if (activeQueueCount > 0) applySettings();
+    },
+    resume() {
+      requestedState = 'running';
+      return enqueueStateChange(() => context.resume());
+    },
+    suspend() {
+      requestedState = 'suspended';
+      applyStateWhenIdle();
+    },
+    close() {
+      requestedState = 'closed';
+      applyStateWhenIdle();
+    },
+  };
+}

@@ -1,0 +1,199 @@
+import type { EventSource } from '@/utils/emitter';
+
+import { createClockEstimator } from './clockEstimator';
+import type { AudioOutput, PcmQueue } from './graphTypes';
+import type { AudioParameters } from './parameters';
+import { applyFades, type AudioProgram, getProgramTimeMs } from './program';
+import { createProgramBuffer } from './programBuffer';
+import type { AudioDecoder, PcmChunk } from './types';
+import { convertMsToFrames, FRAMES_PER_MS } from './units';
+
+/** In wall-clock time, as the other durations here are. */
+const LOOKAHEAD_MS = 3_000;
+const MIN_START_BUFFER_MS = 200;
+/** Leaves half of the 45 ms budget for the jitter of both clocks. */
+const MAX_DRIFT_MS = 22;
+
+interface PlayerEvents {
+  timeUpdate: unknown;
+  playingChange: { isPlaying: boolean };
+  seek: unknown;
+  speedChange: unknown;
+  ended: unknown;
+}
+
+export interface SyncedPlayer extends EventSource<PlayerEvents> {
+  isPlaying(): boolean;
+  getPositionMs(): number;
+  getSpeed(): number;
+}
+
+export interface SyncControllerOptions {
+  player: SyncedPlayer;
+  decoder: AudioDecoder;
+  output: AudioOutput;
+  program: AudioProgram;
+  /** Called whenever sound has been scheduled. */
+  onStart: () => void;
+  /** The controller has closed itself by then. */
+  onError: (error: unknown) => void;
+}
+
+export interface SyncController {
+  /** Takes effect with the next event, so a drag restarts the sound no more often than events arrive. */
+  setProgram(program: AudioProgram): void;
+  setParameters(parameters: AudioParameters, outputGain: number): void;
+  close(): void;
+}
+
+/** One uninterrupted run of sound. It renders program time `t` at graph time `originMs + t / speed`. */
+interface Playout {
+  queue: PcmQueue;
+  program: AudioProgram;
+  originMs: number;
+  speed: number;
+  endFrame: number;
+}
+
+function isDeepEqual(first: object, second: object): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+function countFrames(chunks: PcmChunk[]): number {
+  return chunks.reduce((frameCount, chunk) => frameCount + chunk.left.length, 0);
+}
+
+/**
+ * Keeps processed output on the player's clock. Every correction is the same operation: a crossfade to a new queue
+ * that starts at the right frame. Only player, decoder and audio events drive it, because Android stops timers on
+ * a locked phone.
+ */
+export function createSyncController(options: SyncControllerOptions): SyncController {
+  const { player, decoder, output, onStart, onError } = options;
+  const graph = output.openGraph(handleError);
+  const buffer = createProgramBuffer(decoder, { onChunk: synchronize, onError: handleError });
+  const clock = createClockEstimator();
+  let program = options.program;
+  let playout: Playout | null = null;
+  let state: 'paused' | 'resuming' | 'playing' | 'closed' = 'paused';
+  let resumeCount = 0;
+
+  function stopPlayout(timeMs = graph.getTimeMs() + graph.getLeadTimeMs(1)): void {
+    playout?.queue.stop(timeMs);
+    playout = null;
+  }
+
+  function getFadedChunks(startFrame: number): PcmChunk[] {
+    let nextFrame = startFrame;
+    return buffer.getChunks(startFrame).map((chunk) => {
+      const fadedChunk = applyFades(program, chunk, nextFrame);
+      nextFrame += chunk.left.length;
+      return fadedChunk;
+    });
+  }
+
+  function restartPlayout(originMs: number, speed: number): void {
+    const startFrame = convertMsToFrames((graph.getTimeMs() + graph.getLeadTimeMs(speed) - originMs) * speed);
+    const chunks = getFadedChunks(startFrame);
+    if (countFrames(chunks) < convertMsToFrames(MIN_START_BUFFER_MS * speed)) return stopPlayout();
+
+    const startTimeMs = originMs + startFrame / FRAMES_PER_MS / speed;
+    const queue = graph.startQueue({ startTimeMs, speed, chunks, onChunkEnded: synchronize });
+    stopPlayout(startTimeMs);
+    playout = { queue, program, originMs, speed, endFrame: startFrame + countFrames(chunks) };
+    onStart();
+  }
+
+  function canContinue(current: Playout, originMs: number, speed: number): boolean {
+    const endTimeMs = current.originMs + current.endFrame / FRAMES_PER_MS / current.speed;
+    return (
+      current.program === program &&
+      current.speed === speed &&
+      Math.abs(current.originMs - originMs) <= MAX_DRIFT_MS &&
+      endTimeMs > graph.getTimeMs() + graph.getLeadTimeMs(speed)
+    );
+  }
+
+  function synchronize(): void {
+    if (state !== 'playing' && state !== 'resuming') return;
+    const speed = player.getSpeed();
+    const programTimeMs = getProgramTimeMs(program, player.getPositionMs());
+    const reading = { programTimeMs, speed, graphTimeMs: graph.getTimeMs(), latencyMs: graph.getLatencyMs() };
+    buffer.fill(
+      program.source,
+      convertMsToFrames(programTimeMs - program.delayMs),
+      convertMsToFrames(LOOKAHEAD_MS * speed),
+    );
+    if (state === 'resuming') return;
+
+    const pictureOriginMs = clock.update(reading);
+    if (pictureOriginMs === null) return stopPlayout();
+    const originMs = pictureOriginMs + program.delayMs / speed;
+    if (!playout || !canContinue(playout, originMs, speed)) return restartPlayout(originMs, speed);
+
+    const chunks = getFadedChunks(playout.endFrame);
+    for (const chunk of chunks) playout.queue.enqueue(chunk);
+    playout.endFrame += countFrames(chunks);
+  }
+
+  /** A player reports a seek's target while it is still buffering, so sound waits for the position to move. */
+  function waitForProgress(): void {
+    stopPlayout();
+    clock.reset(getProgramTimeMs(program, player.getPositionMs()));
+    synchronize();
+  }
+
+  async function resume(): Promise<void> {
+    if (state !== 'paused') return;
+    state = 'resuming';
+    resumeCount += 1;
+    const resumeIndex = resumeCount;
+    waitForProgress();
+    await graph.resume();
+    if (state !== 'resuming' || resumeIndex !== resumeCount) return;
+    state = 'playing';
+    synchronize();
+  }
+
+  function pause(): void {
+    if (state === 'paused') return;
+    state = 'paused';
+    stopPlayout();
+    graph.suspend();
+  }
+
+  function close(): void {
+    if (state === 'closed') return;
+    state = 'closed';
+    for (const unsubscribe of subscriptions) unsubscribe();
+    stopPlayout();
+    buffer.close();
+    graph.close();
+  }
+
+  function handleError(error: unknown): void {
+    if (state === 'closed') return;
+    close();
+    onError(error);
+  }
+
+  const subscriptions = [
+    player.addListener('timeUpdate', synchronize),
+    player.addListener('speedChange', synchronize),
+    player.addListener('seek', waitForProgress),
+    player.addListener('ended', pause),
+    player.addListener('playingChange', ({ isPlaying }) => (isPlaying ? void resume() : pause())),
+  ];
+  if (player.isPlaying()) void resume();
+
+  return {
+    close,
+    setParameters: graph.setParameters,
+    setProgram(nextProgram) {
+      if (isDeepEqual(nextProgram, program)) return;
+      const isSameSource = isDeepEqual(nextProgram.source, program.source);
+      program = isSameSource ? { ...nextProgram, source: program.source } : nextProgram;
+      if (!isSameSource) waitForProgress();
+    },
+  };
+}
