@@ -3,6 +3,8 @@ import type { Quality, Recipe } from '@/lib/editor/recipe';
 import { getOutputDurationMs } from '@/lib/editor/timeMapping';
 import type { MediaInfo, Size } from '@/lib/media/types';
 
+import type { TranscodePlan } from './types';
+
 interface Bitrates {
   videoBitrateBps: number;
   /** 0 for an output with no audio track. */
@@ -60,6 +62,13 @@ export function getMinTargetSizeBytes(recipe: Recipe, mediaInfo: MediaInfo): num
   const bitrateBps = MIN_FIT_BITRATE_BPS - (hasOutputAudio(recipe, mediaInfo) ? 0 : MIN_AUDIO_BITRATE_BPS);
   const sizeBytes = getSizeBytes(bitrateBps, getOutputDurationMs(recipe)) / TARGET_SIZE_RATIO;
   return Math.max(Math.ceil(sizeBytes), MIN_FIT_SIZE_BYTES);
+}
+
+/** The video bitrate for another attempt, after the encoder overshot `targetSizeBytes` with `sizeBytes`. */
+export function getRetryBitrateBps(plan: TranscodePlan, sizeBytes: number, targetSizeBytes: number): number {
+  const audioBytes = getSizeBytes(plan.audio?.bitrateBps ?? 0, plan.outputDurationMs);
+  const ratio = (targetSizeBytes * TARGET_SIZE_RATIO - audioBytes) / (sizeBytes - audioBytes);
+  return Math.max(Math.floor(plan.videoBitrateBps * ratio), MIN_VIDEO_BITRATE_BPS);
 }
 
 function selectPresetEncoding(recipe: Recipe, mediaInfo: MediaInfo): Encoding {

@@ -1,3 +1,4 @@
+import { isEqualizerAudible } from '@/lib/audio/equalizerSettings';
 import { getColorMatrix, isIdentityColorMatrix } from '@/lib/editor/colorMatrix';
 import { RESOLUTION_SHORT_SIDES, getCropRect, getShortSide } from '@/lib/editor/geometry';
 import type { Recipe } from '@/lib/editor/recipe';
@@ -59,6 +60,6 @@ function isCropped(recipe: Recipe, mediaInfo: MediaInfo): boolean {
 
 function hasAudioEdit(recipe: Recipe): boolean {
   const { volume, fadeInMs, fadeOutMs, normalize, eq, audioDelayMs } = recipe;
-  const isEqualized = !!eq?.enabled && [...eq.bandsDb, eq.bassDb, eq.trebleDb].some((gainDb) => gainDb !== 0);
-  return volume !== 1 || fadeInMs > 0 || fadeOutMs > 0 || normalize || isEqualized || audioDelayMs !== 0;
+  const isFaded = fadeInMs > 0 || fadeOutMs > 0;
+  return volume !== 1 || isFaded || normalize || isEqualizerAudible(eq) || audioDelayMs !== 0;
 }

@@ -1,0 +1,67 @@
+import {
+  CustomSource,
+  EncodedPacketSink,
+  Input,
+  MATROSKA,
+  MP4,
+  MPEG_TS,
+  QTFF,
+  WEBM,
+  type InputVideoTrack,
+} from 'mediabunny';
+
+import { CodedError, ExportError, MediaError } from '@/lib/errors';
+
+import type { ByteSource } from '../types';
+
+/** Frame times are fractional and recipes hold whole milliseconds. */
+export const TIMESTAMP_TOLERANCE_MS = 1;
+
+export interface MediaReader {
+  input: Input;
+  videoTrack: InputVideoTrack;
+  videoSink: EncodedPacketSink;
+  /** Converts between a position on the player's timeline and a container timestamp in seconds. */
+  toTimestamp(positionMs: number): number;
+  toPositionMs(timestamp: number): number;
+}
+
+/** Runs `read` on the demuxed file, and turns the demuxer's own errors into `corrupt_container`. */
+export async function readMedia<Result>(
+  source: ByteSource,
+  accessPattern: 'random' | 'sequential',
+  read: (reader: MediaReader) => Promise<Result>,
+): Promise<Result> {
+  const input = new Input({
+    formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS],
+    source: new CustomSource({
+      getSize: () => source.sizeBytes,
+      read: (start, end) => source.readRange(start, end - start),
+      prefetchProfile: accessPattern === 'sequential' ? 'network' : 'fileSystem',
+      // A failed prefetch is repeated, and reported, by the read that needs its bytes.
+      handleUnhandledError: () => {},
+    }),
+  });
+  try {
+    return await read(await createReader(input));
+  } catch (error) {
+    if (error instanceof CodedError) throw error;
+    throw new MediaError('corrupt_container', `Reading packets failed: ${String(error)}`, { cause: error });
+  } finally {
+    input.dispose();
+  }
+}
+
+async function createReader(input: Input): Promise<MediaReader> {
+  const videoTrack = await input.getPrimaryVideoTrack();
+  if (!videoTrack) throw new ExportError('no_video_track', 'The container has no video track');
+  // A transport stream's clock starts anywhere, and players count from its first sample.
+  const originTimestamp = (await input.getFormat()) === MPEG_TS ? await input.getFirstTimestamp() : 0;
+  return {
+    input,
+    videoTrack,
+    videoSink: new EncodedPacketSink(videoTrack),
+    toTimestamp: (positionMs) => originTimestamp + positionMs / 1000,
+    toPositionMs: (timestamp) => (timestamp - originTimestamp) * 1000,
+  };
+}

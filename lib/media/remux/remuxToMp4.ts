@@ -1,0 +1,125 @@
+import {
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type EncodedPacket,
+  type StreamTargetChunk,
+} from 'mediabunny';
+
+import { throwIfCancelled } from '@/lib/export/cancellation';
+import { MediaError } from '@/lib/errors';
+import { clamp } from '@/utils/math';
+
+import type { ByteSource, TimeRange, TrackReference } from '../types';
+import { addAudioCopy } from './audioCopy';
+import { TIMESTAMP_TOLERANCE_MS, readMedia, type MediaReader } from './input';
+import { findFirstKeyPacket, findKeyPacket, isAfterLastFrame } from './keyframes';
+import type { CopyInterval, TrackCopy } from './trackCopy';
+import { addVideoCopy } from './videoCopy';
+
+const WRITE_SIZE_BYTES = 1024 * 1024;
+const YIELD_INTERVAL_MS = 12;
+
+export interface RemuxOptions {
+  /** Starts on a keyframe or at 0, and ends on a keyframe or at the end of the source. */
+  range: TimeRange;
+  /** They follow the video track in the output, in this order. */
+  audioTracks: TrackReference[];
+  captureTimeMs: number | null;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress(progress: number): void;
+}
+
+type WriteBytes = (bytes: Uint8Array, offsetBytes: number) => Promise<void>;
+
+/**
+ * Copies packets into an MP4 without decoding them. The capture date is the only tag that is kept. The output
+ * is not fragmented, because galleries show no duration for a fragmented file and Media3 cannot seek in it.
+ */
+export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: RemuxOptions): Promise<void> {
+  return readMedia(source, 'sequential', async (reader) => {
+    const output = createOutput(writeBytes, options.captureTimeMs);
+    const firstPacket = await findStartPacket(reader, options.range);
+    const interval = await getCopyInterval(reader, firstPacket, options.range);
+    const copies = [await addVideoCopy(output, reader, firstPacket, interval)];
+    for (const track of options.audioTracks) copies.push(await addAudioCopy(output, reader, track, interval));
+
+    try {
+      await output.start();
+      await copyPackets(copies, async (timestamp) => {
+        const { startMs, endMs } = options.range;
+        options.onProgress(clamp((reader.toPositionMs(timestamp) - startMs) / (endMs - startMs), 0, 1));
+        // Buffered packets resolve as microtasks, and timers stop on a locked Android phone. A file read is
+        // what returns the thread to the event loop.
+        await source.readRange(0, 1);
+        throwIfCancelled(options.signal);
+      });
+    } catch (error) {
+      // Waits for writes in flight, so that the caller can delete the file. The first error is the cause.
+      await Promise.allSettled([output.cancel()]);
+      throw error;
+    }
+    await output.finalize();
+  });
+}
+
+function createOutput(writeBytes: WriteBytes, captureTimeMs: number | null): Output {
+  const stream = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) => writeBytes(data, position),
+  });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: false }),
+    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_SIZE_BYTES }),
+  });
+  output.setMetadataTags({ creationTime: captureTimeMs === null ? null : new Date(captureTimeMs) });
+  return output;
+}
+
+async function findStartPacket(reader: MediaReader, { startMs }: TimeRange): Promise<EncodedPacket> {
+  const packet = await (startMs > 0 ? findKeyPacket(reader, startMs) : findFirstKeyPacket(reader));
+  if (!packet) throw new MediaError('corrupt_container', `No keyframe found for startMs=${startMs}`);
+  return packet;
+}
+
+async function getCopyInterval(
+  reader: MediaReader,
+  firstPacket: EncodedPacket,
+  { startMs, endMs }: TimeRange,
+): Promise<CopyInterval> {
+  const endTimestamp = (await isAfterLastFrame(reader, endMs))
+    ? Infinity
+    : reader.toTimestamp(endMs - TIMESTAMP_TOLERANCE_MS);
+  return startMs > 0
+    ? { originTimestamp: firstPacket.timestamp, startTimestamp: firstPacket.timestamp, endTimestamp }
+    : { originTimestamp: reader.toTimestamp(0), startTimestamp: -Infinity, endTimestamp };
+}
+
+/** Always feeds the track that is furthest behind, because the muxer buffers the others until it catches up. */
+async function copyPackets(
+  copies: TrackCopy[],
+  yieldThread: (timestamp: number) => Promise<void>,
+): Promise<void> {
+  let openCopies = copies;
+  let nextYieldMs = 0;
+  while (openCopies.length > 0) {
+    const copy = openCopies.reduce(selectEarlierCopy);
+    const packet = copy.nextPacket;
+    if (!packet || copy.isPastEnd(packet)) {
+      copy.close();
+      openCopies = openCopies.filter((openCopy) => openCopy !== copy);
+      continue;
+    }
+    await copy.write(packet);
+    copy.copiedTimestamp = packet.timestamp;
+    copy.nextPacket = await copy.sink.getNextPacket(packet);
+    if (performance.now() >= nextYieldMs) {
+      await yieldThread(packet.timestamp);
+      nextYieldMs = performance.now() + YIELD_INTERVAL_MS;
+    }
+  }
+}
+
+function selectEarlierCopy(first: TrackCopy, second: TrackCopy): TrackCopy {
+  return second.copiedTimestamp < first.copiedTimestamp ? second : first;
+}

@@ -1,0 +1,19 @@
+import { remuxToMp4, type RemuxOptions } from '@/lib/media/remux/remuxToMp4';
+import type { ByteSource } from '@/lib/media/types';
+
+import type { FileSystemService } from './fileSystem';
+
+/** The caller deletes a partial output. */
+export async function remuxFile(
+  fileSystem: FileSystemService,
+  source: ByteSource,
+  outputUri: string,
+  options: RemuxOptions,
+): Promise<void> {
+  const writer = await fileSystem.createWriter(outputUri);
+  try {
+    await remuxToMp4(source, (bytes, offsetBytes) => writer.write(bytes, offsetBytes), options);
+  } finally {
+    await writer.close();
+  }
+}
