@@ -1,4 +1,4 @@
-import { CAPABILITIES_BY_PLATFORM } from '@/dev/standIns/decoders';
+import { CAPABILITIES_BY_PLATFORM } from '@/dev/capabilities';
 import type { DecoderCapabilities } from '@/lib/media/types';
 import { createPlayableSources } from '@/services/createPlayableSources';
 import type { FileSystemService } from '@/services/fileSystem';
