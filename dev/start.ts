@@ -1,0 +1,41 @@
+import { spawnSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+import path from 'node:path';
+
+import { startPreview } from './preview';
+import { ensureSamples } from './samples/generate';
+
+const DEFAULT_PORT = 8081;
+
+function assertFfmpeg(): void {
+  if (['ffmpeg', 'ffprobe'].some((program) => spawnSync(program, ['-version']).error)) {
+    throw new Error('The preview needs ffmpeg and ffprobe on PATH: install ffmpeg and run this again.');
+  }
+}
+
+async function getMediaDirectory(): Promise<string> {
+  const directory = process.env.MEDIA_DIRECTORY;
+  if (!directory) return ensureSamples();
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`MEDIA_DIRECTORY=${directory} is not a directory.`);
+  }
+  return path.resolve(directory);
+}
+
+async function main(): Promise<void> {
+  assertFfmpeg();
+  const port = Number(process.env.PORT || DEFAULT_PORT);
+  const mediaDirectory = await getMediaDirectory();
+  const preview = await startPreview({ port, mediaDirectory, isInteractive: true });
+
+  preview.metroProcess.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, preview.stop);
+  process.on('exit', () => preview.metroProcess.kill());
+  console.log(`\nOffcut is at ${preview.url}, with the videos in ${mediaDirectory}.`);
+  console.log('The first page load builds the bundle, which takes about a minute.\n');
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
