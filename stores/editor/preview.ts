@@ -48,6 +48,7 @@ export function createPreview(
 
   function seekTo(positionMs: number, isScrubbing = false): void {
     clearTimeout(settleTimeout);
+    settleTimeout = undefined;
     const targetMs = clamp(positionMs, 0, getLastFrameMs(durationMs));
     positionMs$.set(targetMs);
     player.seekTo(getFrameSeekMs(targetMs), { isScrubbing });
@@ -75,10 +76,13 @@ export function createPreview(
     showFrame(getBoundaryMs(boundary));
   }
 
-  /** Leaves a segment half an update early, so that the removed frames after it are seldom shown. */
+  /** A segment is left half an update early, so that the removed frames after it are seldom shown. */
+  function getLookaheadMs(): number {
+    return (TIME_UPDATE_INTERVAL_MS / 2) * player.getSpeed();
+  }
+
   function followSegments(positionMs: number): void {
-    const lookaheadMs = (TIME_UPDATE_INTERVAL_MS / 2) * player.getSpeed();
-    const segment = segments.find(({ endMs }) => endMs > positionMs + lookaheadMs);
+    const segment = segments.find(({ endMs }) => endMs > positionMs + getLookaheadMs());
     if (!segment) skipTo('end');
     // A decoder may report the frame before a seek target, which must not cause the same seek again.
     else if (positionMs < getLastFrameMs(segment.startMs)) seekTo(segment.startMs);
@@ -100,7 +104,8 @@ export function createPreview(
   function play(): void {
     if (segments.length === 0) return;
     const remainingMs = (getBoundaryMs('end') - positionMs$.peek()) * (isReversed ? -1 : 1);
-    seekTo(remainingMs > 0 ? positionMs$.peek() : getBoundaryMs('start'));
+    if (remainingMs <= getLookaheadMs()) seekTo(getBoundaryMs('start'));
+    else if (settleTimeout !== undefined) seekTo(positionMs$.peek());
     isPlaying$.set(true);
     if (isReversed) return playBackwards();
     followSegments(positionMs$.peek());

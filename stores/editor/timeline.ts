@@ -26,6 +26,8 @@ const PLAYHEAD_SNAP_DISTANCE = 5;
 const AUTO_SCROLL_INTERVAL_MS = 33;
 /** The share of the overshoot past an end of the track that each interval scrolls. */
 const AUTO_SCROLL_RATIO = 0.5;
+const FLING_INTERVAL_MS = 16;
+const FLING_FRICTION = 0.95;
 const FLOAT_TOLERANCE_MS = 0.001;
 
 interface Drag {
@@ -52,7 +54,8 @@ export interface Timeline {
   /** A drag on the ruler always moves the playhead. */
   beginDrag(x: number, isOnRuler: boolean): void;
   updateDrag(x: number): void;
-  endDrag(): void;
+  /** A scroll that ends with a `velocityX`, in points per second, carries on and slows down. */
+  endDrag(velocityX?: number): void;
   dispose(): void;
 }
 
@@ -77,7 +80,7 @@ export function createTimeline({
   const getTimeMs = (x: number): number => mapXToTime(viewport$.peek(), x);
   const canZoomOut = (): boolean => getSpanMs(viewport$.get()) < durationMs - FLOAT_TOLERANCE_MS;
   let drag: Drag | null = null;
-  let autoScrollInterval: ReturnType<typeof setInterval> | undefined;
+  let scrollInterval: ReturnType<typeof setInterval> | undefined;
 
   function isVisible(timeMs: number): boolean {
     const { startMs, endMs } = viewport$.peek();
@@ -126,9 +129,23 @@ export function createTimeline({
     moveTarget(activeDrag);
   }
 
-  function endDrag(): void {
-    clearInterval(autoScrollInterval);
-    autoScrollInterval = undefined;
+  function stopScrolling(): void {
+    clearInterval(scrollInterval);
+    scrollInterval = undefined;
+  }
+
+  function startFling(velocityX: number): void {
+    let stepX = (-velocityX * FLING_INTERVAL_MS) / 1000;
+    scrollInterval = setInterval(() => {
+      if (Math.abs(stepX) < 1) return stopScrolling();
+      scrollBy(stepX);
+      stepX *= FLING_FRICTION;
+    }, FLING_INTERVAL_MS);
+  }
+
+  function endDrag(velocityX = 0): void {
+    stopScrolling();
+    if (drag?.target === 'viewport' && velocityX !== 0) startFling(velocityX);
     drag = null;
     history.commitChange();
   }
@@ -159,6 +176,7 @@ export function createTimeline({
     },
 
     beginDrag(x, isOnRuler) {
+      stopScrolling();
       const positionMs = preview.positionMs$.peek();
       const edge = isOnRuler ? null : findHandle(x);
       const isScroll = canZoomOut() && !isOnRuler && Math.abs(x - getX(positionMs)) > PLAYHEAD_REACH;
@@ -176,7 +194,7 @@ export function createTimeline({
       const activeDrag = drag;
       if (!activeDrag) return;
       if (activeDrag.target === 'viewport') scrollBy(activeDrag.x - x);
-      else autoScrollInterval ??= setInterval(() => scrollPastEnd(activeDrag), AUTO_SCROLL_INTERVAL_MS);
+      else scrollInterval ??= setInterval(() => scrollPastEnd(activeDrag), AUTO_SCROLL_INTERVAL_MS);
       activeDrag.x = x;
       moveTarget(activeDrag);
     },

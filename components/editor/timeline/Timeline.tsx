@@ -36,7 +36,7 @@ export function Timeline({ editor }: { editor: EditorStore }): ReactNode {
     .maxPointers(1)
     .onBegin(({ x, y }) => timeline.beginDrag(x - TRACK_INSET, y < RULER_HEIGHT))
     .onUpdate(({ x }) => timeline.updateDrag(x - TRACK_INSET))
-    .onFinalize(() => timeline.endDrag());
+    .onFinalize(({ velocityX }, isSuccess) => timeline.endDrag(isSuccess ? velocityX : 0));
   const tap = Gesture.Tap()
     .withTestId('timeline tap')
     .runOnJS(true)
