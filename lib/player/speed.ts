@@ -10,3 +10,10 @@ export const speedSchema = v.pipe(
   v.maxValue(MAX_SPEED),
   v.multipleOf(SPEED_STEP),
 );
+
+export const BOOST_SPEED = 2;
+
+/** The wall-clock time until the end of the video. */
+export function getRemainingMs(positionMs: number, durationMs: number, speed: number): number {
+  return Math.max(durationMs - positionMs, 0) / speed;
+}

@@ -1,0 +1,71 @@
+import { useSelector } from '@legendapp/state/react';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStores } from '@/contexts/StoresContext';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useControlsAutoHide } from '@/hooks/useControlsAutoHide';
+import { usePausedSleepCountdown } from '@/hooks/usePlaybackSummary';
+import { usePlayerDisplay } from '@/hooks/usePlayerDisplay';
+import type { PlayerLayout } from '@/hooks/usePlayerLayout';
+
+import { PlayerControls } from './controls/PlayerControls';
+import { HEADER_HEIGHT } from './controls/PlayerHeader';
+import { UNLOCK_AREA_HEIGHT, UnlockButton } from './controls/UnlockButton';
+import { GestureIndicator } from './GestureIndicator';
+import { GestureSurface } from './GestureSurface';
+import { LoadStatus } from './LoadStatus';
+import { PlayerPanel } from './panels/PlayerPanel';
+import { type CoveredHeights, PlayerSubtitles } from './PlayerSubtitles';
+
+/** Everything that lies over the picture in full screen. */
+export function FullScreenPlayer({ layout }: { layout: PlayerLayout }): ReactNode {
+  const { isLandscape, expansion } = layout;
+  const insets = useSafeAreaInsets();
+  const { controls, gestures, loadedVideo$, minimize } = useStores().playback;
+  const isLoaded = useSelector(() => loadedVideo$.get() !== null);
+  const isLocked = useSelector(controls.isLocked$);
+  const isPanelOpen = useSelector(() => controls.panel$.get().isOpen);
+  const isVisible = useSelector(() => controls.isVisible$.get() && gestures.indicator$.get() === null);
+  const hasControls = isLoaded && isVisible && !isLocked && !isPanelOpen;
+  const hasUnlockButton = isLoaded && isVisible && isLocked;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const rotateScreen = usePlayerDisplay(isLandscape);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(expansion.get(), [0.85, 1], [0, 1], 'clamp'),
+  }));
+
+  const handleBack = isLoaded && isLocked ? controls.show : minimize;
+  useBackHandler(true, handleBack);
+  useControlsAutoHide();
+  usePausedSleepCountdown();
+
+  function getCoveredHeights(): CoveredHeights {
+    if (hasControls) return { top: insets.top + HEADER_HEIGHT, bottom: footerHeight };
+    if (hasUnlockButton) return { top: insets.top, bottom: insets.bottom + UNLOCK_AREA_HEIGHT };
+    return { top: insets.top, bottom: isPanelOpen ? 0 : insets.bottom };
+  }
+
+  return (
+    <Animated.View onAccessibilityEscape={handleBack} style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <StatusBar style="light" animated hidden={isLandscape || (isLoaded && !hasControls)} />
+      {isLoaded ? (
+        <>
+          <GestureSurface layout={layout} />
+          <PlayerSubtitles layout={layout} coveredHeights={getCoveredHeights()} />
+          <GestureIndicator isLandscape={isLandscape} />
+        </>
+      ) : (
+        <LoadStatus layout={layout} />
+      )}
+      {hasControls && (
+        <PlayerControls layout={layout} onRotate={rotateScreen} onFooterHeightChange={setFooterHeight} />
+      )}
+      {hasUnlockButton && <UnlockButton />}
+      <PlayerPanel layout={layout} />
+    </Animated.View>
+  );
+}
