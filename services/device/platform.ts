@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function isAndroidApiAtLeast(apiLevel: number): boolean {
+  return Platform.OS === 'android' && Platform.Version >= apiLevel;
+}
