@@ -125,6 +125,13 @@ export function formatAudioTrack(track: AudioTrackInfo, allTracks: readonly Audi
   );
 }
 
+/** `This phone can't play DTS or TrueHD sound.` */
+export function formatUndecodableAudio(tracks: readonly AudioTrackInfo[]): string {
+  const codecs = new Set(tracks.map((track) => track.codec).filter((codec) => codec !== 'unknown'));
+  const names = [...codecs].map((codec) => AUDIO_CODEC_NAMES[codec]).join(' or ');
+  return `This phone can't play ${names || 'this kind of'} sound.`;
+}
+
 /** `English · SDH`. No two of `allTracks` get the same label. */
 export function formatSubtitleTrack(
   track: SubtitleTrackInfo,

@@ -1,12 +1,11 @@
 import { findBytes } from '../byteReader';
-import { readPrefix } from '../byteSource';
 import type { ByteSource } from '../types';
-import { type Element, getVintLength, MAX_HEADER_BYTES, parseElement, parseUint } from './ebml';
+import { type Element, getVintLength, parseElement, parseUint } from './ebml';
 import { ID } from './elementIds';
 
 const CLUSTER_ID_BYTES = [0x1f, 0x43, 0xb6, 0x75];
 /** Holds a cluster's header, its checksum and its timestamp; or the headers of a block group and its block. */
-const PREFIX_BYTES = 40;
+const PREFIX_BYTES = 64;
 const SEARCH_CHUNK_BYTES = 131_072;
 /** Muxers keep a cluster under 5 MB or a few seconds, which can be more in a 4K film. */
 const MAX_SEARCH_BYTES = 64_000_000;
@@ -94,20 +93,29 @@ export async function findClusterOffset(
   return lowOffset;
 }
 
-async function readBlockHeader(
-  source: ByteSource,
-  element: Element,
-  prefix: Uint8Array,
-): Promise<BlockHeader | undefined> {
-  if (element.id === ID.SimpleBlock) return parseBlockHeader(prefix);
-  let bytes = prefix;
-  let child = parseElement(bytes, 0);
-  if (child?.id !== ID.Block) {
+/** `prefix` is the start of the element's payload. Undefined for an element that is no block. */
+function parseBlock(element: Element, prefix: Uint8Array, clusterTicks: number): Block | undefined {
+  let headerIndex = element.id === ID.SimpleBlock ? 0 : undefined;
+  if (element.id === ID.BlockGroup) {
     // The block may follow its duration and references, which are short.
-    bytes = await readPrefix(source, element, 8 * MAX_HEADER_BYTES);
-    while (child && child.id !== ID.Block) child = parseElement(bytes, child.endOffset);
+    let child = parseElement(prefix, 0);
+    while (child && child.id !== ID.Block) child = parseElement(prefix, child.endOffset);
+    headerIndex = child?.startOffset;
   }
-  return child && parseBlockHeader(bytes, child.startOffset);
+  if (headerIndex === undefined) return undefined;
+  const { trackNumber, relativeTicks } = parseBlockHeader(prefix, headerIndex);
+  return { element, trackNumber, timeTicks: clusterTicks + relativeTicks };
+}
+
+export async function readBlock(
+  source: ByteSource,
+  cluster: Cluster,
+  relativeOffset: number,
+): Promise<Block | undefined> {
+  const offset = cluster.payloadOffset + relativeOffset;
+  const bytes = await source.readRange(offset, PREFIX_BYTES);
+  const element = parseElement(bytes, 0, offset);
+  return element && parseBlock(element, bytes.subarray(element.startOffset - offset), cluster.timeTicks);
 }
 
 /**
@@ -131,16 +139,8 @@ export async function scanBlocks(
     } else {
       const prefix = bytes.subarray(element.startOffset - offset, element.endOffset - offset);
       if (element.id === ID.Timestamp) clusterTicks = parseUint(prefix);
-      const isBlock = element.id === ID.SimpleBlock || element.id === ID.BlockGroup;
-      const header = isBlock ? await readBlockHeader(source, element, prefix) : undefined;
-      if (header) {
-        const block = {
-          element,
-          trackNumber: header.trackNumber,
-          timeTicks: clusterTicks + header.relativeTicks,
-        };
-        if (!visitBlock(block, clusterTicks)) return;
-      }
+      const block = parseBlock(element, prefix, clusterTicks);
+      if (block && !visitBlock(block, clusterTicks)) return;
       offset = element.endOffset;
     }
   }

@@ -3,7 +3,7 @@ import { type ByteRange, readStructure } from '../byteSource';
 import type { ByteSource } from '../types';
 
 /** Four bytes of identifier and eight of size. */
-export const MAX_HEADER_BYTES = 12;
+const MAX_HEADER_BYTES = 12;
 const MAX_CHILD_COUNT = 4096;
 
 /** The range is that of the payload. `endOffset` is `Infinity` for an element of unknown size. */

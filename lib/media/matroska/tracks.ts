@@ -8,7 +8,7 @@ import {
   type TrackDescription,
   type VideoDescription,
 } from '../containerInfo';
-import type { AudioCodec, SubtitleFormat, TrackInfo, VideoCodec } from '../types';
+import type { AudioCodec, Rotation, SubtitleFormat, TrackInfo, VideoCodec } from '../types';
 import type { MasterElement } from './ebml';
 import { ID } from './elementIds';
 
@@ -82,6 +82,13 @@ function parseWindowsFormat<Format>(
     : undefined;
 }
 
+function getRotation(track: MasterElement): Rotation {
+  const rollDegrees = track.getMaster(ID.Video).getMaster(ID.Projection).getFloat(ID.ProjectionPoseRoll);
+  // HTC phones put the rotation in the track's name, and Android's player applies it.
+  const namedDegrees = /^htc_video_rotA-(\d{3})$/.exec(track.getText(ID.Name) ?? '')?.[1] ?? 0;
+  return toRotation(rollDegrees ? -rollDegrees : Number(namedDegrees));
+}
+
 export function describeVideoTrack(track: MasterElement): VideoDescription {
   const video = track.getMaster(ID.Video);
   const codec =
@@ -96,7 +103,7 @@ export function describeVideoTrack(track: MasterElement): VideoDescription {
     width,
     height,
     pixelAspect: displayWidth ? (displayWidth * height) / (displayHeight * width) : picture?.pixelAspect,
-    rotation: toRotation(-(video.getMaster(ID.Projection).getFloat(ID.ProjectionPoseRoll) ?? 0)),
+    rotation: getRotation(track),
     transferCharacteristics:
       video.getMaster(ID.Colour).getUint(ID.TransferCharacteristics) ?? picture?.transferCharacteristics,
     isDolbyVision: track

@@ -1,0 +1,75 @@
+import { type AssScript, DEFAULT_SCRIPT_HEIGHT, isTopAlignment, parseAssText } from './assText';
+import { createCue, parseTimestampMs, splitLines } from './cues';
+import type { Cue, CueContent } from './types';
+
+const DEFAULT_EVENT_FIELDS = 'layer,start,end,style,name,marginl,marginr,marginv,effect,text'.split(',');
+/** A Matroska block has the times outside its text. */
+const BLOCK_FIELDS = 'readorder,layer,style,name,marginl,marginr,marginv,effect,text'.split(',');
+const MAX_FIELD_COUNT = 32;
+
+type Fields = (name: string) => string;
+
+/** The last field takes the rest of the line, commas included. A missing field is an empty string. */
+function parseFields(line: string, fieldNames: readonly string[]): Fields {
+  const values = line.split(',');
+  return (name) => {
+    const index = fieldNames.indexOf(name);
+    return index === fieldNames.length - 1 ? values.slice(index).join(',') : (values[index] ?? '').trim();
+  };
+}
+
+function addStyle(script: AssScript, getField: Fields, isLegacy: boolean): void {
+  script.stylesByName.set(getField('name').toLowerCase(), {
+    isBold: Boolean(Number(getField('bold'))),
+    isItalic: Boolean(Number(getField('italic'))),
+    isTopAligned: isTopAlignment(Number(getField('alignment')), isLegacy),
+  });
+}
+
+function parseEvent(getField: Fields, script: AssScript): Cue | undefined {
+  const startMs = parseTimestampMs(getField('start'));
+  const endMs = parseTimestampMs(getField('end'));
+  if (startMs === undefined || endMs === undefined) return undefined;
+  return createCue({ startMs, endMs }, parseAssText(getField('text'), getField('style'), script));
+}
+
+export function isAssText(text: string): boolean {
+  return /^\ufeff?[ \t]*(\[(script info|events)\]|dialogue: ?(marked=)?\d+,\d+:)/im.test(text);
+}
+
+/** Parses an ASS or SSA file, or the header that Matroska stores for such a track. */
+export function parseAss(text: string): { script: AssScript; cues: (Cue | undefined)[] } {
+  const script: AssScript = { stylesByName: new Map(), height: DEFAULT_SCRIPT_HEIGHT };
+  const events: { line: string; fieldNames: string[] }[] = [];
+  let styleFields: string[] = [];
+  let eventFields = DEFAULT_EVENT_FIELDS;
+  let isLegacy = false;
+
+  for (const line of splitLines(text)) {
+    const colonIndex = line.indexOf(':');
+    const key = (colonIndex < 0 ? line : line.slice(0, colonIndex)).trim().toLowerCase();
+    const value = line.slice(colonIndex + 1);
+    if (key === 'dialogue') events.push({ line: value, fieldNames: eventFields });
+    else if (key === 'style') addStyle(script, parseFields(value, styleFields), isLegacy);
+    else if (key === 'playresy') script.height = Number(value) || DEFAULT_SCRIPT_HEIGHT;
+    else if (key === '[v4 styles]') isLegacy = true;
+    else if (key === 'format') {
+      const fieldNames = value
+        .toLowerCase()
+        .split(',', MAX_FIELD_COUNT)
+        .map((name) => name.trim());
+      if (fieldNames.includes('text')) eventFields = fieldNames;
+      else styleFields = fieldNames;
+    }
+  }
+  // Styles may follow the events that use them.
+  return {
+    script,
+    cues: events.map(({ line, fieldNames }) => parseEvent(parseFields(line, fieldNames), script)),
+  };
+}
+
+export function parseAssBlock(block: string, script: AssScript): CueContent {
+  const getField = parseFields(block, BLOCK_FIELDS);
+  return parseAssText(getField('text'), getField('style'), script);
+}

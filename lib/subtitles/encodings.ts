@@ -1,0 +1,55 @@
+import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { analyse } from 'chardet';
+
+/** Detection takes time for every byte, and a few pages of dialogue settle it. */
+const SAMPLE_BYTES = 16_384;
+
+/** The encodings that the user can choose, by their WHATWG name. */
+export const ENCODING_NAMES = {
+  'utf-8': 'Unicode (UTF-8)',
+  'utf-16le': 'Unicode (UTF-16 LE)',
+  'utf-16be': 'Unicode (UTF-16 BE)',
+  'windows-1256': 'Arabic (Windows-1256)',
+  'iso-8859-6': 'Arabic (ISO 8859-6)',
+  'windows-1257': 'Baltic (Windows-1257)',
+  'windows-1250': 'Central European (Windows-1250)',
+  'iso-8859-2': 'Central European (ISO 8859-2)',
+  gb18030: 'Chinese, Simplified (GB18030)',
+  big5: 'Chinese, Traditional (Big5)',
+  'windows-1251': 'Cyrillic (Windows-1251)',
+  'koi8-r': 'Cyrillic (KOI8-R)',
+  'iso-8859-5': 'Cyrillic (ISO 8859-5)',
+  'windows-1253': 'Greek (Windows-1253)',
+  'iso-8859-7': 'Greek (ISO 8859-7)',
+  'windows-1255': 'Hebrew (Windows-1255)',
+  'iso-8859-8': 'Hebrew (ISO 8859-8)',
+  shift_jis: 'Japanese (Shift JIS)',
+  'euc-jp': 'Japanese (EUC-JP)',
+  'iso-2022-jp': 'Japanese (ISO-2022-JP)',
+  'euc-kr': 'Korean (EUC-KR)',
+  'windows-874': 'Thai (Windows-874)',
+  'windows-1254': 'Turkish (Windows-1254)',
+  'windows-1258': 'Vietnamese (Windows-1258)',
+  'windows-1252': 'Western (Windows-1252)',
+  macintosh: 'Western (Mac Roman)',
+};
+
+export type Encoding = keyof typeof ENCODING_NAMES;
+
+export function isEncoding(name: unknown): name is Encoding {
+  return typeof name === 'string' && Object.hasOwn(ENCODING_NAMES, name);
+}
+
+export const ENCODINGS = Object.keys(ENCODING_NAMES).filter(isEncoding);
+
+export function detectEncoding(bytes: Uint8Array): Encoding {
+  // ASCII says nothing about the encoding, so the sample is the one around the first other byte.
+  const firstIndex = bytes.findIndex((byte) => byte > 0x7f);
+  const startIndex = Math.max(firstIndex - SAMPLE_BYTES / 2, 0) & ~1;
+  const matches = analyse(bytes.subarray(startIndex, startIndex + SAMPLE_BYTES));
+  return matches.map((match) => normalizeEncoding(match.name)).find(isEncoding) ?? 'utf-8';
+}
+
+export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
+  return new TextDecoder(encoding).decode(bytes);
+}

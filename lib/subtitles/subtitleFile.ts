@@ -1,0 +1,33 @@
+import { SubtitleError } from '@/lib/errors';
+import type { ByteSource } from '@/lib/media/types';
+
+import { isAssText, parseAss } from './ass';
+import { ALL_TIME, selectCues } from './cues';
+import { decodeText, detectEncoding, type Encoding } from './encodings';
+import { parseTimedText } from './timedText';
+import type { Cue } from './types';
+
+export const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
+
+export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array> {
+  if (source.sizeBytes > MAX_SUBTITLE_FILE_BYTES) {
+    throw new SubtitleError(
+      'subtitle_too_large',
+      `Subtitle file of sizeBytes=${source.sizeBytes} exceeds the 20 MB limit`,
+    );
+  }
+  return source.sizeBytes > 0 ? source.readRange(0, source.sizeBytes) : new Uint8Array(0);
+}
+
+/** Parses SRT, WebVTT, ASS or SSA, chosen by the content and not by the file's extension. */
+export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detectEncoding(bytes)): Cue[] {
+  const text = decodeText(bytes, encoding);
+  const cues = selectCues(isAssText(text) ? parseAss(text).cues : parseTimedText(text), ALL_TIME);
+  if (cues.length === 0) {
+    throw new SubtitleError(
+      'subtitle_without_cues',
+      `File of sizeBytes=${bytes.length} has no SRT, WebVTT or ASS cues in encoding=${encoding}`,
+    );
+  }
+  return cues;
+}
