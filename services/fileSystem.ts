@@ -48,3 +48,7 @@ export async function openByteSource(
     readRange: (offsetBytes, lengthBytes) => fileSystem.readRange(uri, offsetBytes, lengthBytes),
   };
 }
+
+export async function clearDirectory(fileSystem: FileSystemService, directory: AppDirectory): Promise<void> {
+  for (const { uri } of await fileSystem.listFiles(directory)) await fileSystem.deleteFile(uri);
+}
