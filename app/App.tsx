@@ -1,0 +1,54 @@
+import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
+import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
+import { useFonts } from 'expo-font';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { darkTheme, lightTheme } from '@/constants/paperTheme';
+import { fonts } from '@/constants/theme';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { StoresContext } from '@/contexts/StoresContext';
+import type { Services } from '@/services';
+import { createStores } from '@/stores';
+
+import { RootNavigator } from './RootNavigator';
+import { Startup } from './Startup';
+
+const FONT_SOURCES = {
+  [fonts.medium]: Archivo_500Medium,
+  [fonts.bold]: Archivo_700Bold,
+  [fonts.black]: Archivo_900Black,
+};
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [stores] = useState(() => createStores(services));
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <StoresContext value={stores}>
+            <ThemeProvider theme={theme}>
+              <Startup areFontsReady={areFontsLoaded || fontError !== null}>
+                <ErrorBoundary onError={stores.playback.close}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </Startup>
+            </ThemeProvider>
+          </StoresContext>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

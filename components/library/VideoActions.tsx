@@ -1,0 +1,88 @@
+import { useSelector } from '@legendapp/state/react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionRow } from '@/components/ui/ActionRow';
+import { useStores } from '@/contexts/StoresContext';
+import { useShareVideo } from '@/hooks/useShareVideo';
+import type { VideoItem } from '@/lib/library/types';
+import { getExtension } from '@/utils/fileName';
+import { formatSize, formatTime } from '@/utils/format';
+
+import { SheetVideoHeader } from './SheetVideoHeader';
+
+interface VideoActionsProps {
+  video: VideoItem;
+  onShowInfo: () => void;
+  onConvert: () => void;
+  onClose: () => void;
+}
+
+export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoActionsProps): ReactNode {
+  const navigation = useNavigation();
+  const { favorites, library, notifications, watchHistory } = useStores();
+  const shareVideo = useShareVideo();
+  const isFavorite = useSelector(() => favorites.isFavorite(video.id));
+  const isInHistory = useSelector(
+    () => watchHistory.entries$.get().has(video.id) || watchHistory.getPlaybackState(video.id) !== undefined,
+  );
+  const details = [
+    library.getFolderName(video.folderId),
+    video.durationMs > 0 && formatTime(video.durationMs),
+    video.sizeBytes > 0 && formatSize(video.sizeBytes),
+  ];
+
+  function toggleFavorite(): void {
+    favorites.setFavorite(video.id, !isFavorite);
+    if (isFavorite)
+      notifications.show('Removed from favorites', {
+        label: 'Undo',
+        onPress: () => favorites.setFavorite(video.id, true),
+      });
+  }
+
+  function removeFromHistory(): void {
+    const restoreVideo = watchHistory.removeVideo(video.id);
+    notifications.show('Removed from history', { label: 'Undo', onPress: restoreVideo });
+  }
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <>
+      <SheetVideoHeader video={video} title={video.title} detail={details.filter(Boolean).join(' · ')} />
+      <View>
+        <ActionRow
+          icon={isFavorite ? 'heart-off-outline' : 'heart-outline'}
+          label={isFavorite ? 'Remove from favorites' : 'Favorite'}
+          onPress={() => closeAndRun(toggleFavorite)}
+        />
+        <ActionRow icon="information-outline" label="Info" onPress={onShowInfo} />
+        <ActionRow
+          icon="content-cut"
+          label="Edit"
+          onPress={() => closeAndRun(() => navigation.navigate('Editor', { video }))}
+        />
+        {getExtension(video.fileName) !== 'mp4' && (
+          <ActionRow icon="swap-horizontal" label="Convert to MP4" onPress={onConvert} />
+        )}
+        <ActionRow
+          icon="share-variant-outline"
+          label="Share"
+          onPress={() => closeAndRun(() => shareVideo(video))}
+        />
+        {isInHistory && (
+          <ActionRow
+            icon="playlist-remove"
+            label="Remove from history"
+            onPress={() => closeAndRun(removeFromHistory)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
