@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+
+import { useStores } from '@/contexts/StoresContext';
+import { createDefaultRecipe, type Recipe } from '@/lib/editor/recipe';
+import type { VideoItem } from '@/lib/library/types';
+import type { MediaInfo } from '@/lib/media/types';
+
+import { ExportFlow } from './ExportFlow';
+
+interface ConvertFlowProps {
+  video: VideoItem;
+  mediaInfo: MediaInfo;
+  onClose: () => void;
+}
+
+/** Exports a video with no edit, losslessly where its codecs allow. */
+export function ConvertFlow({ video, mediaInfo, onClose }: ConvertFlowProps): ReactNode {
+  const { playback, projects } = useStores();
+  const [recipe, setRecipe] = useState<Recipe>(() => ({
+    ...createDefaultRecipe(mediaInfo),
+    isLossless: true,
+  }));
+  const [projectId, setProjectId] = useState<string | null>(null);
+
+  function saveProject(): string {
+    if (projectId !== null) projects.saveRecipe(projectId, recipe);
+    const savedId = projectId ?? projects.createProject(video, recipe);
+    setProjectId(savedId);
+    return savedId;
+  }
+
+  function playOutput(output: VideoItem): void {
+    onClose();
+    void playback.open(output);
+  }
+
+  return (
+    <ExportFlow
+      video={video}
+      mediaInfo={mediaInfo}
+      recipe={recipe}
+      onRecipeChange={(changes) => setRecipe({ ...recipe, ...changes })}
+      projectId={projectId}
+      saveProject={saveProject}
+      onPlay={playOutput}
+      onClose={onClose}
+    />
+  );
+}
