@@ -1,17 +1,4 @@
-const ESM_PACKAGES = [
-  '@borewit',
-  '@exodus/bytes',
-  '@tokenizer',
-  'content-type',
-  'file-type',
-  'media-typer',
-  'mediabunny',
-  'music-metadata',
-  'strtok3',
-  'token-types',
-  'uint8array-extras',
-  'win-guid',
-];
+const ESM_PACKAGES = ['@exodus/bytes', 'mediabunny'];
 const REACT_NATIVE_PACKAGES = [
   '@expo',
   '@gorhom',
