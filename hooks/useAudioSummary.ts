@@ -1,7 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 
 import { useStores } from '@/contexts/StoresContext';
-import { formatDelay, formatEqualizer, formatVolume } from '@/lib/audio/labels';
+import { formatDelay, formatEqualizer, formatPercent } from '@/lib/audio/labels';
 
 /** Each text is null while its effect is off or cannot apply to the loaded video. */
 export interface AudioSummary {
@@ -19,7 +19,7 @@ export function useAudioSummary(): AudioSummary {
   if (status !== 'available') return { equalizer: null, boost: null, delay: null };
   return {
     equalizer: formatEqualizer(equalizer),
-    boost: boost === 1 ? null : formatVolume(boost),
+    boost: boost === 1 ? null : formatPercent(boost),
     delay: delayMs === 0 ? null : formatDelay(delayMs),
   };
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { borderWidths, spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { useColors } from '@/hooks/useColors';
-import { formatDelay, formatVolume } from '@/lib/audio/labels';
+import { formatDelay, formatPercent } from '@/lib/audio/labels';
 import { PLAYER_DELAY_STEP_MS, VOLUME_STEP } from '@/lib/audio/playerAudioSettings';
 import { MAX_AUDIO_DELAY_MS, MAX_VOLUME } from '@/lib/editor/recipe';
 
@@ -59,7 +59,7 @@ export function PlayerAudioControls(): ReactNode {
         max={MAX_VOLUME}
         step={VOLUME_STEP}
         detent={1}
-        formatValue={formatVolume}
+        formatValue={formatPercent}
         onChange={audio.setBoost}
       />
     </View>

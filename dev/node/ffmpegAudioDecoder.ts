@@ -1,15 +1,16 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 
+import { createSilence } from '@/lib/audio/pcm';
 import { computeLevels, downmixToStereo } from '@/lib/audio/reference';
-import { type PcmChunk, SAMPLE_RATE_HZ } from '@/lib/audio/types';
+import { SAMPLE_RATE_HZ } from '@/lib/audio/types';
 import { convertMsToFrames } from '@/lib/audio/units';
 import { PlaybackError } from '@/lib/errors';
 import type { AudioDecoder, PcmRequest, PcmStream } from '@/services/audioDecoder';
 
-const INPUT_OPTIONS = ['-v', 'error', '-protocol_whitelist', 'file'];
+import { runProgram } from './runProgram';
+import { inspectSourceFile, type SourceFile } from './transcoding/sourceFile';
+
 /** Decoding starts this much earlier, because the first packet after a seek decodes incompletely. */
 const PREROLL_MS = 200;
 
@@ -20,31 +21,38 @@ function createDecodeError({ uri, track }: PcmRequest, reason: string): Playback
   );
 }
 
-async function probeChannelCount(request: PcmRequest): Promise<number> {
-  const { stdout } = await promisify(execFile)('ffprobe', [
-    ...INPUT_OPTIONS,
-    ...['-select_streams', `a:${request.track.index}`, '-show_entries', 'stream=channels', '-of', 'json'],
-    ...['-i', `file:${fileURLToPath(request.uri)}`],
-  ]).catch((error: Error) => Promise.reject(createDecodeError(request, error.message)));
-  const channelCount: number = JSON.parse(stdout).streams[0]?.channels ?? 0;
-  if (!request.downmixMatrices[channelCount - 1]) {
-    throw createDecodeError(request, `channelCount=${channelCount} has no downmix matrix`);
-  }
-  return channelCount;
+async function probeChannelCount({ inputArgs }: SourceFile, trackIndex: number): Promise<number> {
+  const streamArgs = ['-select_streams', `a:${trackIndex}`, '-show_entries', 'stream=channels'];
+  const json = await runProgram('ffprobe', [...inputArgs, ...streamArgs, '-of', 'json']);
+  return JSON.parse(json.toString()).streams[0]?.channels ?? 0;
+}
+
+function createDecodeArgs(source: SourceFile, { startMs, track }: PcmRequest): string[] {
+  const prerollStartSeconds = source.originSeconds + (startMs - PREROLL_MS) / 1000;
+  const seekSeconds = prerollStartSeconds - source.startSeconds;
+  const filters = [
+    `asetpts=PTS-(${prerollStartSeconds.toFixed(6)})/TB`,
+    // Fills gaps, including one before the track's first packet, with silence.
+    `aresample=${SAMPLE_RATE_HZ}:async=1:min_hard_comp=0.02:first_pts=0`,
+    `atrim=start_sample=${convertMsToFrames(PREROLL_MS)}`,
+  ];
+  return [
+    ...['-nostdin', '-v', 'error', '-copyts', ...(seekSeconds > 0 ? ['-ss', seekSeconds.toFixed(6)] : [])],
+    ...[...source.inputArgs, '-map', `0:a:${track.index}`, '-af', filters.join(','), '-f', 'f32le', 'pipe:1'],
+  ];
 }
 
 async function openStream(request: PcmRequest): Promise<PcmStream> {
-  const channelCount = await probeChannelCount(request);
-  const seekMs = Math.max(request.startMs - PREROLL_MS, 0);
-  const filters = [
-    `aresample=${SAMPLE_RATE_HZ}:async=1:min_hard_comp=0.02:first_pts=0`,
-    `atrim=start_sample=${convertMsToFrames(request.startMs - seekMs)}`,
-  ];
-  const ffmpeg = spawn('ffmpeg', [
-    ...['-nostdin', ...INPUT_OPTIONS, ...(seekMs > 0 ? ['-ss', `${seekMs / 1000}`] : [])],
-    ...['-i', `file:${fileURLToPath(request.uri)}`, '-map', `0:a:${request.track.index}`],
-    ...['-af', filters.join(','), '-f', 'f32le', 'pipe:1'],
-  ]);
+  const throwDecodeError = (error: Error): never => {
+    throw createDecodeError(request, error.message);
+  };
+  const source = await inspectSourceFile(request.uri).catch(throwDecodeError);
+  const channelCount = await probeChannelCount(source, request.track.index).catch(throwDecodeError);
+  if (!request.downmixMatrices[channelCount - 1]) {
+    throw createDecodeError(request, `channelCount=${channelCount} has no downmix matrix`);
+  }
+
+  const ffmpeg = spawn('ffmpeg', createDecodeArgs(source, request));
   let errorOutput = '';
   ffmpeg.stderr.on('data', (text: Buffer) => (errorOutput = text.toString()));
   const exitCode = once(ffmpeg, 'close').then(
@@ -57,9 +65,7 @@ async function openStream(request: PcmRequest): Promise<PcmStream> {
   async function readBytes(lengthBytes: number): Promise<Uint8Array<ArrayBuffer>> {
     const blocks = [remainder];
     for (let totalBytes = remainder.length; totalBytes < lengthBytes;) {
-      const block = await outputBlocks
-        .next()
-        .catch((error: Error) => Promise.reject(createDecodeError(request, error.message)));
+      const block = await outputBlocks.next().catch(throwDecodeError);
       if (block.done) {
         if ((await exitCode) !== 0) throw createDecodeError(request, errorOutput);
         break;
@@ -92,9 +98,8 @@ export function createFfmpegAudioDecoder(): AudioDecoder {
     async measureLevels(request) {
       const stream = await openStream(request);
       try {
-        const emptyChunk: PcmChunk = { left: new Float32Array(), right: new Float32Array() };
         const chunk = await stream.read(convertMsToFrames(request.endMs - request.startMs));
-        return computeLevels(chunk ?? emptyChunk, request);
+        return computeLevels(chunk ?? createSilence(0), request);
       } finally {
         stream.close();
       }

@@ -5,9 +5,7 @@ import type { GraphBackend } from './webAudioTypes';
 
 /** Covers the audio thread's current callback and the time to fill the queue. */
 const SCHEDULING_MARGIN_MS = 40;
-const FADE_TIME_CONSTANT_S = 0.003;
-/** Ten time constants, after which the level is below −80 dB. */
-const FADE_DURATION_S = 0.03;
+const CROSSFADE_DURATION_S = 0.015;
 
 /** The graph of the phone and of the preview, on the nodes that `backend` supplies. */
 export function createAudioGraph(backend: GraphBackend, onError: (error: unknown) => void): AudioGraph {
@@ -34,23 +32,30 @@ export function createAudioGraph(backend: GraphBackend, onError: (error: unknown
     if (requestedState === 'closed') void enqueueStateChange(() => context.close());
   }
 
-  function startQueue({ startTimeMs, ...sourceOptions }: PcmQueueOptions): PcmQueue {
+  function startQueue({ startTimeMs, envelope, ...sourceOptions }: PcmQueueOptions): PcmQueue {
     const startTime = startTimeMs / 1000;
     applySettings();
-    const fadeNode = context.createGain();
-    fadeNode.gain.setValueAtTime(0, context.currentTime);
-    fadeNode.gain.setTargetAtTime(1, startTime, FADE_TIME_CONSTANT_S);
-    fadeNode.connect(effectChain.input);
-    const source = backend.startSource({ ...sourceOptions, startTime, destination: fadeNode });
+    const envelopeNode = context.createGain();
+    envelopeNode.gain.setValueAtTime(envelope[0].gain, context.currentTime);
+    for (const { gain, timeMs } of envelope) envelopeNode.gain.linearRampToValueAtTime(gain, timeMs / 1000);
+    envelopeNode.connect(effectChain.input);
+    const crossfadeNode = context.createGain();
+    crossfadeNode.gain.setValueAtTime(0, context.currentTime);
+    crossfadeNode.gain.setValueAtTime(0, startTime);
+    crossfadeNode.gain.linearRampToValueAtTime(1, startTime + CROSSFADE_DURATION_S);
+    crossfadeNode.connect(envelopeNode);
+    const source = backend.startSource({ ...sourceOptions, startTime, destination: crossfadeNode });
     activeQueueCount += 1;
 
     return {
       enqueue: source.enqueue,
       stop(timeMs) {
-        const stopTime = Math.max(timeMs / 1000, startTime);
-        fadeNode.gain.setTargetAtTime(0, stopTime, FADE_TIME_CONSTANT_S);
-        source.stop(stopTime + FADE_DURATION_S, () => {
-          fadeNode.disconnect();
+        const stopTime = Math.max(timeMs / 1000, startTime + CROSSFADE_DURATION_S);
+        crossfadeNode.gain.setValueAtTime(1, stopTime);
+        crossfadeNode.gain.linearRampToValueAtTime(0, stopTime + CROSSFADE_DURATION_S);
+        source.stop(stopTime + CROSSFADE_DURATION_S, () => {
+          crossfadeNode.disconnect();
+          envelopeNode.disconnect();
           activeQueueCount -= 1;
           applyStateWhenIdle();
         });

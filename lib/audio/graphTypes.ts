@@ -1,12 +1,19 @@
 import type { AudioParameters } from './parameters';
 import type { PcmChunk } from './types';
 
+export interface EnvelopePoint {
+  timeMs: number;
+  gain: number;
+}
+
 export interface PcmQueueOptions {
   /** The graph time at which the first frame of `chunks` is rendered. */
   startTimeMs: number;
   /** Pitch is preserved. */
   speed: number;
   chunks: PcmChunk[];
+  /** Linear gain between points in graph time. The first is at `startTimeMs`, and the last one holds. */
+  envelope: EnvelopePoint[];
   /** Driven by the audio thread, so it also fires on a locked phone. */
   onChunkEnded: () => void;
 }

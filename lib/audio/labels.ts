@@ -3,8 +3,8 @@ import { formatSigned } from '@/utils/format';
 import { type EqualizerSettings, PRESET_LABELS } from './equalizerSettings';
 
 /** `120%`. */
-export function formatVolume(volume: number): string {
-  return `${Math.round(volume * 100)}%`;
+export function formatPercent(ratio: number): string {
+  return `${Math.round(ratio * 100)}%`;
 }
 
 /** `+120 ms` or `−1.25 s`. */

@@ -1,9 +1,8 @@
 import { getKeptDurationMs, mapSourceToOutputMs, type Timing } from '@/lib/editor/timeMapping';
 import type { TrackReference } from '@/lib/media/types';
 
+import type { EnvelopePoint } from './graphTypes';
 import { type FadeDurations, getFadeGain } from './parameters';
-import type { PcmChunk } from './types';
-import { FRAMES_PER_MS } from './units';
 
 export interface ProgramSource {
   uri: string;
@@ -31,19 +30,16 @@ export function getProgramTimeMs({ source }: AudioProgram, playerPositionMs: num
   return mapSourceToOutputMs(source.timing, playerPositionMs);
 }
 
-/** Fades belong to the picture's time, so a delayed frame takes the gain of the moment at which it is heard. */
-export function applyFades(program: AudioProgram, chunk: PcmChunk, startFrame: number): PcmChunk {
+/**
+ * The corners of the fade envelope from `startMs` on. Fades belong to the picture, so these are the picture's
+ * program times, which `delayMs` does not shift.
+ */
+export function getFadeEnvelope(program: AudioProgram, startMs: number): EnvelopePoint[] {
   const durationMs = getKeptDurationMs(program.source.timing);
-  const getGain = (frameIndex: number): number =>
-    getFadeGain(program, durationMs, (startFrame + frameIndex) / FRAMES_PER_MS + program.delayMs);
-  if (getGain(0) === 1 && getGain(chunk.left.length) === 1) return chunk;
-
-  const left = new Float32Array(chunk.left);
-  const right = new Float32Array(chunk.right);
-  for (let frameIndex = 0; frameIndex < left.length; frameIndex += 1) {
-    const gain = getGain(frameIndex);
-    left[frameIndex] *= gain;
-    right[frameIndex] *= gain;
-  }
-  return { left, right };
+  const fadeOutCornersMs = program.fadeOutMs > 0 ? [durationMs - program.fadeOutMs, durationMs] : [];
+  const laterCornersMs = [program.fadeInMs, ...fadeOutCornersMs].filter((timeMs) => timeMs > startMs);
+  return [startMs, ...new Set(laterCornersMs)].map((timeMs) => ({
+    timeMs,
+    gain: getFadeGain(program, durationMs, timeMs),
+  }));
 }

@@ -3,7 +3,7 @@ import type { EventSource } from '@/utils/emitter';
 import { createClockEstimator } from './clockEstimator';
 import type { AudioOutput, PcmQueue } from './graphTypes';
 import type { AudioParameters } from './parameters';
-import { applyFades, type AudioProgram, getProgramTimeMs } from './program';
+import { type AudioProgram, getFadeEnvelope, getProgramTimeMs } from './program';
 import { createProgramBuffer } from './programBuffer';
 import type { AudioDecoder, PcmChunk } from './types';
 import { convertMsToFrames, FRAMES_PER_MS } from './units';
@@ -83,24 +83,30 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     playout = null;
   }
 
-  function getFadedChunks(startFrame: number): PcmChunk[] {
-    let nextFrame = startFrame;
-    return buffer.getChunks(startFrame).map((chunk) => {
-      const fadedChunk = applyFades(program, chunk, nextFrame);
-      nextFrame += chunk.left.length;
-      return fadedChunk;
-    });
-  }
-
   function restartPlayout(originMs: number, speed: number): void {
-    const startFrame = convertMsToFrames((graph.getTimeMs() + graph.getLeadTimeMs(speed) - originMs) * speed);
-    const chunks = getFadedChunks(startFrame);
+    const scheduleTimeMs = graph.getTimeMs();
+    const startFrame = convertMsToFrames((scheduleTimeMs + graph.getLeadTimeMs(speed) - originMs) * speed);
+    // The remaining chunks follow with the next event, so that copying them does not delay the start.
+    const chunks = buffer.getChunks(startFrame).slice(0, Math.ceil(speed) + 1);
     if (countFrames(chunks) < convertMsToFrames(MIN_START_BUFFER_MS * speed)) return stopPlayout();
 
-    const startTimeMs = originMs + startFrame / FRAMES_PER_MS / speed;
-    const queue = graph.startQueue({ startTimeMs, speed, chunks, onChunkEnded: synchronize });
+    const startMs = startFrame / FRAMES_PER_MS;
+    const startTimeMs = originMs + startMs / speed;
+    const envelope = getFadeEnvelope(program, startMs + program.delayMs).map(({ timeMs, gain }) => ({
+      timeMs: originMs + (timeMs - program.delayMs) / speed,
+      gain,
+    }));
+    const queue = graph.startQueue({ startTimeMs, speed, chunks, envelope, onChunkEnded: synchronize });
     stopPlayout(startTimeMs);
-    playout = { queue, program, originMs, speed, endFrame: startFrame + countFrames(chunks) };
+    // A queue that missed its start time plays late, which the next event then corrects as drift.
+    const latenessMs = Math.max(graph.getTimeMs() - scheduleTimeMs - graph.getLeadTimeMs(1), 0);
+    playout = {
+      queue,
+      program,
+      speed,
+      originMs: originMs + latenessMs,
+      endFrame: startFrame + countFrames(chunks),
+    };
     onStart();
   }
 
@@ -131,7 +137,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     const originMs = pictureOriginMs + program.delayMs / speed;
     if (!playout || !canContinue(playout, originMs, speed)) return restartPlayout(originMs, speed);
 
-    const chunks = getFadedChunks(playout.endFrame);
+    const chunks = buffer.getChunks(playout.endFrame);
     for (const chunk of chunks) playout.queue.enqueue(chunk);
     playout.endFrame += countFrames(chunks);
   }

@@ -3,7 +3,7 @@ import type { PcmChunk } from './types';
 
 export interface GraphParam {
   setValueAtTime(value: number, time: number): unknown;
-  setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
+  linearRampToValueAtTime(value: number, endTime: number): unknown;
 }
 
 export interface GraphNode {
