@@ -13,6 +13,8 @@ const SCREENS = {
 };
 const SHORT_CALL_PATTERN =
   /\/methods\/(createThumbnail|inspectFile|listVideos|listFiles|getBrowserVideo)|\.jpg$/;
+/** react-native-paper asks for the native animation driver, which only a phone has. */
+const BROWSER_ONLY_WARNING = 'Animated: `useNativeDriver` is not supported';
 const IDLE_INTERVAL_MS = 200;
 const ACTION_TIMEOUT_MS = 20_000;
 /** The first load waits for Metro to build the bundle. */
@@ -56,7 +58,8 @@ export async function openPhone(browser: Browser, options: PhoneOptions = {}): P
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'warning' || message.type() === 'error') problems.push(message.text());
+    const isProblem = message.type() === 'warning' || message.type() === 'error';
+    if (isProblem && !message.text().startsWith(BROWSER_ONLY_WARNING)) problems.push(message.text());
   });
 
   const pendingRequests = new Set<Request>();
