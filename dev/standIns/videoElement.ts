@@ -5,7 +5,7 @@ export function createVideoElement(): HTMLVideoElement {
   element.crossOrigin = 'anonymous';
   element.preload = 'auto';
   element.playsInline = true;
-  element.style.cssText = 'position: absolute; width: 100%; height: 100%; object-fit: fill';
+  element.style.cssText = 'position: absolute; inset: 0; width: 100%; height: 100%; object-fit: fill';
   return element;
 }
 
