@@ -1,3 +1,4 @@
+import { findBridgeProblems } from './nativeChecks/bridge';
 import { findKotlinProcessingProblems } from './nativeChecks/kotlinProcessing';
 import { findMedia3VersionProblems } from './nativeChecks/media3Version';
 import { KOTLIN_DIRECTORY, readSourceFiles, SWIFT_DIRECTORY } from './nativeChecks/sourceFiles';
@@ -11,6 +12,7 @@ void runChecks({
     return [];
   },
   swift: () => findSwiftSyntaxProblems(readSourceFiles(SWIFT_DIRECTORY, '.swift')),
+  contract: findBridgeProblems,
   media3: findMedia3VersionProblems,
   processing: findKotlinProcessingProblems,
 });
