@@ -1,6 +1,8 @@
 import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
 import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { Archivo_700Bold_Italic } from '@expo-google-fonts/archivo/700Bold_Italic';
 import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
+import { Archivo_900Black_Italic } from '@expo-google-fonts/archivo/900Black_Italic';
 import { useFonts } from 'expo-font';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -23,6 +25,8 @@ const FONT_SOURCES = {
   [fonts.medium]: Archivo_500Medium,
   [fonts.bold]: Archivo_700Bold,
   [fonts.black]: Archivo_900Black,
+  [fonts.boldItalic]: Archivo_700Bold_Italic,
+  [fonts.blackItalic]: Archivo_900Black_Italic,
 };
 
 export function App({ services }: { services: Services }): ReactNode {

@@ -54,6 +54,9 @@ export const fonts = {
   medium: 'Archivo_500Medium',
   bold: 'Archivo_700Bold',
   black: 'Archivo_900Black',
+  /** For subtitles: iOS does not slant a custom font. */
+  boldItalic: 'Archivo_700Bold_Italic',
+  blackItalic: 'Archivo_900Black_Italic',
 } as const;
 
 export const typography = {

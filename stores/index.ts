@@ -21,7 +21,7 @@ export function createStores(services: Services): Stores {
   const coreStores = createCoreStores(services);
   const playback = createPlaybackStore(services, coreStores);
   const exportsStore = createExportsStore(services, coreStores);
-  const audioTracks = createAudioTracksStore(services, { ...coreStores, playback });
+  const audioTracks = createAudioTracksStore({ ...coreStores, playback });
   return {
     ...coreStores,
     audio: createAudioStore(services, { ...coreStores, playback, audioTracks }),
@@ -29,7 +29,7 @@ export function createStores(services: Services): Stores {
     cache: createCacheStore(services.fileSystem, { ...coreStores, exports: exportsStore, playback }),
     exports: exportsStore,
     playback,
-    subtitles: createSubtitlesStore(services, { ...coreStores, playback }),
+    subtitles: createSubtitlesStore(services, { ...coreStores, playback, audioTracks }),
   };
 }
 

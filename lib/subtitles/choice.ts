@@ -51,7 +51,7 @@ export function getFileLanguage(fileName: string): string | undefined {
   return code?.length === 2 ? code : undefined;
 }
 
-export interface SubtitleOptions {
+export interface InitialChoiceContext {
   tracks: readonly SubtitleTrackInfo[];
   files: readonly SubtitleFile[];
   /** The language last chosen in any video, `off` if that choice was Off, or null before the first choice. */
@@ -60,8 +60,8 @@ export interface SubtitleOptions {
 }
 
 /** The subtitles for a video that has no remembered choice. */
-export function chooseInitialSubtitles(options: SubtitleOptions): SubtitleChoice {
-  const { tracks, files, lastLanguage, audioLanguage } = options;
+export function chooseInitialSubtitles(context: InitialChoiceContext): SubtitleChoice {
+  const { tracks, files, lastLanguage, audioLanguage } = context;
   const findTrack = (isMatch: (track: SubtitleTrackInfo) => boolean): SubtitleChoice | undefined => {
     const matches = tracks.filter(isMatch);
     const track = matches.find(({ isDefault }) => isDefault) ?? matches.at(0);

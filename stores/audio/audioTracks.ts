@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { orderAudioTracks } from '@/lib/media/audioTrackOrder';
 import { formatAudioTrack, formatUndecodableAudio } from '@/lib/media/labels';
 import type { AudioTrackInfo } from '@/lib/media/types';
-import type { Services } from '@/services';
 import type { CoreStores } from '@/stores/coreStores';
 import type { LoadedVideo, PlaybackCore } from '@/stores/player/types';
 import { createState, type ReadonlyState } from '@/stores/state';
@@ -22,10 +21,11 @@ export interface AudioTracksStore {
   selectTrack(track: AudioTrackInfo): Promise<void>;
 }
 
-export function createAudioTracksStore(
-  _services: Services,
-  { notifications, persistence, playback }: CoreStores & { playback: PlaybackCore },
-): AudioTracksStore {
+export function createAudioTracksStore({
+  notifications,
+  persistence,
+  playback,
+}: CoreStores & { playback: PlaybackCore }): AudioTracksStore {
   const choices = persistence.createVideoCollection('audioTrackChoices', choiceSchema);
   const settings = persistence.createSettings<v.InferOutput<typeof settingsSchema>>(
     'audioTrackSettings',

@@ -36,7 +36,7 @@ export interface SubtitlesStore {
 
 export function createSubtitlesStore(
   services: Services,
-  stores: CoreStores & { playback: PlaybackCore; audioTracks?: AudioTracksStore },
+  stores: CoreStores & { playback: PlaybackCore; audioTracks: AudioTracksStore },
 ): SubtitlesStore {
   const { fileSystem } = services;
   const { audioTracks, notifications, persistence, playback } = stores;
@@ -119,7 +119,7 @@ export function createSubtitlesStore(
         tracks: loadedVideo.mediaInfo?.subtitleTracks ?? [],
         files: files$.peek(),
         lastLanguage: memory.getLastLanguage(),
-        audioLanguage: audioTracks?.getLanguage(),
+        audioLanguage: audioTracks.getLanguage(),
       });
     const result = await applyChoice(loadedVideo, choice, record.encoding);
     if (result === 'failed') announceError(errorCode$.peek() ?? 'subtitle_unreadable');
