@@ -24,7 +24,6 @@ function findNoticeText(recipe: Recipe, isTrackDecodable: boolean): string | nul
   if (recipe.volume === 0) return null;
   if (!isTrackDecodable)
     return "This phone can't play this audio track. Choose another one or mute the video.";
-  if (recipe.reverse) return 'A reversed preview is silent. The export has the sound, with these changes.';
 
   const { fadeInMs, fadeOutMs } = getFadeDurations(recipe);
   if (fadeInMs === recipe.fadeInMs && fadeOutMs === recipe.fadeOutMs) return null;

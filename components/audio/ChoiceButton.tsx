@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,10 +17,12 @@ interface ChoiceButtonProps {
 export function ChoiceButton({ label, value, onPress, style }: ChoiceButtonProps): ReactNode {
   return (
     <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={[style, styles.button]}>
-      <Text variant="rowTitle">{label}</Text>
-      <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.value}>
-        {value}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="rowTitle">{label}</Text>
+        <Text variant="detail" color="textMuted" numberOfLines={1}>
+          {value}
+        </Text>
+      </View>
       <Icon name="chevron-right" size={20} />
     </Touchable>
   );
@@ -28,5 +30,5 @@ export function ChoiceButton({ label, value, onPress, style }: ChoiceButtonProps
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  value: { flex: 1, marginLeft: spacing.xs, textAlign: 'right' },
+  labels: { flex: 1 },
 });

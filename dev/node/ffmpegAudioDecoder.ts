@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { stat } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 
 import { createSilence } from '@/lib/audio/pcm';
 import { computeLevels, downmixToStereo } from '@/lib/audio/reference';
@@ -13,6 +15,11 @@ import { inspectSourceFile, type SourceFile } from './transcoding/sourceFile';
 
 /** Decoding starts this much earlier, because the first packet after a seek decodes incompletely. */
 const PREROLL_MS = 200;
+
+interface TrackDetails {
+  source: SourceFile;
+  channelCount: number;
+}
 
 function createDecodeError({ uri, track }: PcmRequest, reason: string): PlaybackError {
   return new PlaybackError(
@@ -42,12 +49,14 @@ function createDecodeArgs(source: SourceFile, { startMs, track }: PcmRequest): s
   ];
 }
 
-async function openStream(request: PcmRequest): Promise<PcmStream> {
+async function openStream(
+  request: PcmRequest,
+  inspectTrack: (request: PcmRequest) => Promise<TrackDetails>,
+): Promise<PcmStream> {
   const throwDecodeError = (error: Error): never => {
     throw createDecodeError(request, error.message);
   };
-  const source = await inspectSourceFile(request.uri).catch(throwDecodeError);
-  const channelCount = await probeChannelCount(source, request.track.index).catch(throwDecodeError);
+  const { source, channelCount } = await inspectTrack(request).catch(throwDecodeError);
   if (!request.downmixMatrices[channelCount - 1]) {
     throw createDecodeError(request, `channelCount=${channelCount} has no downmix matrix`);
   }
@@ -93,10 +102,22 @@ async function openStream(request: PcmRequest): Promise<PcmStream> {
 
 /** `AudioDecoder` on `file://` URIs. ffmpeg decodes and resamples; the reference code does the rest. */
 export function createFfmpegAudioDecoder(): AudioDecoder {
+  // A waveform opens one track dozens of times in a row, and probing takes longer than decoding.
+  let lastTrack: { key: string; details: TrackDetails } | null = null;
+
+  async function inspectTrack({ uri, track }: PcmRequest): Promise<TrackDetails> {
+    const key = `${track.index}:${(await stat(fileURLToPath(uri))).mtimeMs}:${uri}`;
+    if (lastTrack?.key === key) return lastTrack.details;
+    const source = await inspectSourceFile(uri);
+    const details = { source, channelCount: await probeChannelCount(source, track.index) };
+    lastTrack = { key, details };
+    return details;
+  }
+
   return {
-    openStream,
+    openStream: (request) => openStream(request, inspectTrack),
     async measureLevels(request) {
-      const stream = await openStream(request);
+      const stream = await openStream(request, inspectTrack);
       try {
         const chunk = await stream.read(convertMsToFrames(request.endMs - request.startMs));
         return computeLevels(chunk ?? createSilence(0), request);

@@ -7,7 +7,7 @@ import { type FadeDurations, getFadeGain } from './parameters';
 export interface ProgramSource {
   uri: string;
   track: TrackReference;
-  /** Selects the source ranges. Its speed is 1 and it is not reversed. */
+  /** Selects the source ranges and their direction. Its speed is 1. */
   timing: Timing;
 }
 

@@ -1,13 +1,16 @@
-import { getKeptSegments } from '@/lib/editor/timeMapping';
+import { getKeptDurationMs, getKeptSegments } from '@/lib/editor/timeMapping';
 
 import { DOWNMIX_MATRICES } from './downmix';
-import { copyChunk, createSilence } from './pcm';
+import { copyChunk, createSilence, sliceChunk } from './pcm';
 import type { ProgramSource } from './program';
 import type { AudioDecoder, PcmChunk, PcmStream } from './types';
 import { convertMsToFrames, FRAMES_PER_MS } from './units';
 
+/** Each block of a reversed stream opens a decoder, so one block serves several reads. */
+const READS_PER_REVERSED_BLOCK = 4;
+
 export interface ProgramStream {
-  /** One call at a time. Always returns `frameCount` frames, which are silent outside the program. */
+  /** One call at a time, each with the same `frameCount`. Always returns `frameCount` frames, which are silent outside the program. */
   read(frameCount: number): Promise<PcmChunk>;
   close(): void;
 }
@@ -27,8 +30,7 @@ function getProgramSegments({ timing }: ProgramSource): ProgramSegment[] {
   });
 }
 
-/** Reads the kept ranges as one stream from program frame `startFrame`, which may be negative. */
-export function createProgramStream(
+function createForwardStream(
   decoder: AudioDecoder,
   source: ProgramSource,
   startFrame: number,
@@ -71,4 +73,45 @@ export function createProgramStream(
       return chunk;
     },
   };
+}
+
+/** Decoders run forwards only, so blocks are read from the end of the kept ranges and each is reversed. */
+function createReversedStream(
+  decoder: AudioDecoder,
+  source: ProgramSource,
+  startFrame: number,
+): ProgramStream {
+  let forwardFrame = convertMsToFrames(getKeptDurationMs(source.timing)) - startFrame;
+  let block = createSilence(0);
+
+  async function readBlock(frameCount: number): Promise<PcmChunk> {
+    forwardFrame -= frameCount;
+    const stream = createForwardStream(decoder, source, forwardFrame);
+    try {
+      const { left, right } = await stream.read(frameCount);
+      return { left: left.reverse(), right: right.reverse() };
+    } finally {
+      stream.close();
+    }
+  }
+
+  return {
+    // No decoder is open between reads.
+    close() {},
+    async read(frameCount) {
+      if (block.left.length === 0) block = await readBlock(frameCount * READS_PER_REVERSED_BLOCK);
+      const chunk = sliceChunk(block, 0, frameCount);
+      block = sliceChunk(block, frameCount);
+      return chunk;
+    },
+  };
+}
+
+/** Reads the kept ranges as one stream from program frame `startFrame`, which may be negative. */
+export function createProgramStream(
+  decoder: AudioDecoder,
+  source: ProgramSource,
+  startFrame: number,
+): ProgramStream {
+  return (source.timing.reverse ? createReversedStream : createForwardStream)(decoder, source, startFrame);
 }

@@ -14,7 +14,7 @@ const MIN_START_BUFFER_MS = 200;
 /** Leaves half of the 45 ms budget for the jitter of both clocks. */
 const MAX_DRIFT_MS = 22;
 
-interface PlayerEvents {
+export interface SyncedPlayerEvents {
   timeUpdate: unknown;
   playingChange: { isPlaying: boolean };
   seek: unknown;
@@ -22,7 +22,7 @@ interface PlayerEvents {
   ended: unknown;
 }
 
-export interface SyncedPlayer extends EventSource<PlayerEvents> {
+export interface SyncedPlayer extends EventSource<SyncedPlayerEvents> {
   isPlaying(): boolean;
   getPositionMs(): number;
   getSpeed(): number;

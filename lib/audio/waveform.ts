@@ -4,7 +4,6 @@ import { DOWNMIX_MATRICES } from './downmix';
 import type { AudioDecoder } from './types';
 
 const MIN_BUCKET_MS = 10;
-const BUCKETS_PER_TILE = 8;
 /** A longer bucket is represented by an excerpt, so a film costs no more to draw than a two-minute clip. */
 const MAX_DECODED_BUCKET_MS = 1_280;
 /** How many coarser zoom levels may stand in for a tile that has not loaded. */
@@ -21,6 +20,11 @@ export interface TileAddress {
 export interface WaveformBucket extends TimeRange {
   /** Null until it has been measured. */
   level: number | null;
+}
+
+/** Each excerpt opens a decoder, so tiles of excerpts are smaller and still appear in quick succession. */
+function getTileBucketCount(bucketMs: number): number {
+  return bucketMs <= MAX_DECODED_BUCKET_MS ? 32 : 4;
 }
 
 export function getTileKey({ bucketMs, index }: TileAddress): string {
@@ -42,15 +46,16 @@ function listIndices({ startMs, endMs }: TimeRange, intervalMs: number): number[
 }
 
 export function listTiles(range: TimeRange, bucketMs: number): TileAddress[] {
-  return listIndices(range, bucketMs * BUCKETS_PER_TILE).map((index) => ({ bucketMs, index }));
+  return listIndices(range, bucketMs * getTileBucketCount(bucketMs)).map((index) => ({ bucketMs, index }));
 }
 
 function findLevel(tiles: WaveformTiles, timeMs: number, finestBucketMs: number): number | null {
   for (let zoomLevel = 0; zoomLevel <= FALLBACK_LEVEL_COUNT; zoomLevel += 1) {
     const bucketMs = finestBucketMs * 2 ** zoomLevel;
     const bucketIndex = Math.floor(timeMs / bucketMs);
-    const tile = tiles[getTileKey({ bucketMs, index: Math.floor(bucketIndex / BUCKETS_PER_TILE) })];
-    if (tile) return tile[bucketIndex % BUCKETS_PER_TILE] ?? 0;
+    const tile =
+      tiles[getTileKey({ bucketMs, index: Math.floor(bucketIndex / getTileBucketCount(bucketMs)) })];
+    if (tile) return tile[bucketIndex % getTileBucketCount(bucketMs)] ?? 0;
   }
   return null;
 }
@@ -82,7 +87,7 @@ export async function measureTile(
     return meanSquares.map((stereoPower) => Number(Math.sqrt(stereoPower / 2).toPrecision(2)));
   }
 
-  const tileMs = bucketMs * BUCKETS_PER_TILE;
+  const tileMs = bucketMs * getTileBucketCount(bucketMs);
   const endMs = Math.min((index + 1) * tileMs, durationMs);
   if (bucketMs <= MAX_DECODED_BUCKET_MS) return measureRms(index * tileMs, endMs, bucketMs);
 

@@ -11,7 +11,6 @@ import { type AudioProgram, UNEDITED_TIMING } from '@/lib/audio/program';
 import type { TrackReference } from '@/lib/media/types';
 import type { Services } from '@/services';
 import type { CoreStores } from '@/stores/coreStores';
-import type { EditorCore } from '@/stores/editor/types';
 import type { PlaybackCore } from '@/stores/player/types';
 import { createState, type ReadonlyState } from '@/stores/state';
 import type { Unsubscribe } from '@/utils/emitter';
@@ -19,6 +18,7 @@ import type { Unsubscribe } from '@/utils/emitter';
 import { type AudioOutputMode, createAudioRouter } from './audioRouter';
 import type { AudioTracksStore } from './audioTracks';
 import { createEditorAudio, type EditorAudio } from './editorAudio';
+import type { PreviewingEditor } from './previewPlayer';
 
 /** `noTrack` also covers a file whose tracks the probe could not read. */
 export type EffectsStatus = 'available' | 'noTrack' | 'failed';
@@ -37,7 +37,7 @@ export interface AudioStore {
 
   editorAudio$: ReadonlyState<EditorAudio | null>;
   /** Takes over the volume and the audio track of the editor's player. */
-  attachEditor(editor: EditorCore): Unsubscribe;
+  attachEditor(editor: PreviewingEditor): Unsubscribe;
 }
 
 interface AudioDependencies extends Pick<CoreStores, 'persistence' | 'notifications'> {
@@ -46,7 +46,7 @@ interface AudioDependencies extends Pick<CoreStores, 'persistence' | 'notificati
 }
 
 export function createAudioStore(
-  services: Pick<Services, 'audioDecoder' | 'audioOutput'>,
+  services: Pick<Services, 'audioDecoder' | 'audioOutput' | 'clock'>,
   { persistence, notifications, playback, audioTracks }: AudioDependencies,
 ): AudioStore {
   const settings = persistence.createSettings(

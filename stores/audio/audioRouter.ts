@@ -1,12 +1,15 @@
 import { type AudioSettings, createAudioParameters } from '@/lib/audio/parameters';
 import type { AudioProgram } from '@/lib/audio/program';
-import { createSyncController, type SyncController } from '@/lib/audio/syncController';
+import { createSyncController, type SyncController, type SyncedPlayer } from '@/lib/audio/syncController';
 import type { Services } from '@/services';
-import type { VideoPlayer } from '@/services/videoPlayer';
 import type { NotificationsStore } from '@/stores/notifications';
 import { createState, type ReadonlyState } from '@/stores/state';
 
 export type AudioOutputMode = 'direct' | 'processed';
+
+export interface RoutedPlayer extends SyncedPlayer {
+  setVolume(volume: number): void;
+}
 
 export interface AudioRoute {
   /** Null selects direct output. */
@@ -33,7 +36,7 @@ function getTrackKey({ program }: AudioRoute): string | null {
 export function createAudioRouter(
   { audioDecoder, audioOutput }: Pick<Services, 'audioDecoder' | 'audioOutput'>,
   notifications: NotificationsStore,
-  player: VideoPlayer,
+  player: RoutedPlayer,
 ): AudioRouter {
   const mode$ = createState<AudioOutputMode>('direct');
   const hasFailed$ = createState(false);

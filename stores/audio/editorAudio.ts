@@ -6,12 +6,12 @@ import type { AudioProgram } from '@/lib/audio/program';
 import type { Recipe } from '@/lib/editor/recipe';
 import type { TrackReference } from '@/lib/media/types';
 import type { Services } from '@/services';
-import type { EditorCore } from '@/stores/editor/types';
 import type { NotificationsStore } from '@/stores/notifications';
 import { createState, type ReadonlyState } from '@/stores/state';
 
 import { createAudioRouter } from './audioRouter';
 import { createNormalization, type Normalization } from './normalization';
+import { createPreviewPlayer, type PreviewingEditor } from './previewPlayer';
 
 /** Makes the audio edits of one open editor audible. */
 export interface EditorAudio {
@@ -22,19 +22,19 @@ export interface EditorAudio {
 }
 
 /** The player's own volume covers a level up to 100%. */
-function needsProcessing({ volume, fadeInMs, fadeOutMs, normalize, eq, audioDelayMs }: Recipe): boolean {
-  if (volume === 0) return false;
-  return (
-    volume > 1 || fadeInMs > 0 || fadeOutMs > 0 || normalize || eq?.enabled === true || audioDelayMs !== 0
-  );
+function needsProcessing(recipe: Recipe): boolean {
+  const { volume, fadeInMs, fadeOutMs, audioDelayMs, normalize, eq, reverse } = recipe;
+  const hasTimingEdit = fadeInMs > 0 || fadeOutMs > 0 || audioDelayMs !== 0 || reverse;
+  const hasLevelEdit = volume > 1 || normalize || eq?.enabled === true;
+  return volume > 0 && (hasTimingEdit || hasLevelEdit);
 }
 
 /** A recipe's fades and delay are in output time, which the speed converts to program time. */
-export function createRecipeProgram(uri: string, track: TrackReference, recipe: Recipe): AudioProgram {
-  const { trimStartMs, trimEndMs, cutRanges, speed } = recipe;
+function createRecipeProgram(uri: string, track: TrackReference, recipe: Recipe): AudioProgram {
+  const { trimStartMs, trimEndMs, cutRanges, speed, reverse } = recipe;
   const { fadeInMs, fadeOutMs } = getFadeDurations(recipe);
   return {
-    source: { uri, track, timing: { trimStartMs, trimEndMs, cutRanges, speed: 1, reverse: false } },
+    source: { uri, track, timing: { trimStartMs, trimEndMs, cutRanges, speed: 1, reverse } },
     delayMs: recipe.audioDelayMs * speed,
     fadeInMs: fadeInMs * speed,
     fadeOutMs: fadeOutMs * speed,
@@ -42,11 +42,13 @@ export function createRecipeProgram(uri: string, track: TrackReference, recipe: 
 }
 
 export function createEditorAudio(
-  services: Pick<Services, 'audioDecoder' | 'audioOutput'>,
+  services: Pick<Services, 'audioDecoder' | 'audioOutput' | 'clock'>,
   notifications: NotificationsStore,
-  { player, source, recipe$ }: EditorCore,
+  editor: PreviewingEditor,
 ): EditorAudio {
-  const router = createAudioRouter(services, notifications, player);
+  const { player, source, recipe$ } = editor;
+  const previewPlayer = createPreviewPlayer(editor, services.clock);
+  const router = createAudioRouter(services, notifications, previewPlayer);
   const normalization = createNormalization(services.audioDecoder);
   const customGains$ = createState(FLAT_GAINS);
   let selectedTrack: TrackReference | null = null;
@@ -86,6 +88,7 @@ export function createEditorAudio(
       for (const dispose of disposers) dispose();
       normalization.setInput(null);
       router.close();
+      previewPlayer.close();
     },
   };
 }

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import type { WaveformTiles } from '@/lib/audio/waveform';
 import type { FileSystemService } from '@/services/fileSystem';
 
-/** With about 60 bytes a tile, the directory stays below 4 MB. */
+/** With at most 300 bytes a tile, the directory stays below 9 MB. */
 const MAX_FILE_COUNT = 60;
-const MAX_TILES_PER_FILE = 1_000;
+const MAX_TILES_PER_FILE = 500;
 
 const tilesSchema = v.record(v.string(), v.array(v.number()));
 

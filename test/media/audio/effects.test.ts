@@ -159,6 +159,12 @@ describe.each([
     expectWithin(findRangeAboveMs(samples, 0.25).startMs, expectedMs, 10);
   });
 
+  test('a delay applies after reversing', async () => {
+    const samples = await render(fixtures.burst, { reverse: true, audioDelayMs: 300 });
+
+    expectWithin(findRangeAboveMs(samples, 0.25).startMs, 1_100, 10);
+  });
+
   test('normalize brings the kept audio to −16 LUFS after the equalizer', async () => {
     const samples = await render(fixtures.quietThenLoud, {
       normalize: true,

@@ -80,28 +80,36 @@ export async function renderLiveAudio(
     createMediaInfo({ durationMs: samples.length / FRAMES_PER_MS }),
     changes,
   );
-  const { player } = editor;
+  const { player, preview } = editor;
   const recipe = editor.recipe$.peek();
   const durationMs = getOutputDurationMs(recipe);
   const context = new OfflineAudioContext(2, convertMsToFrames(durationMs), SAMPLE_RATE_HZ);
   let timeMs = 0;
   const services = {
+    clock: { getTimeMs: () => timeMs },
     audioDecoder: createMemoryDecoder(samples),
     audioOutput: createOfflineOutput(context, () => timeMs),
   };
   const editorAudio = createEditorAudio(services, createNotificationsStore(), editor);
   await when(() => editorAudio.normalization.status$.get() !== 'measuring');
 
+  // As in the editor, a reversed preview moves its position while the player stays paused.
+  function updatePosition() {
+    player.state.positionMs = mapOutputToSourceMs(recipe, timeMs);
+    preview.positionMs$.set(player.state.positionMs);
+    player.emit('timeUpdate', { positionMs: player.state.positionMs });
+  }
+
   player.setSpeed(recipe.speed);
-  player.seekTo(recipe.trimStartMs);
-  player.play();
+  updatePosition();
+  preview.isPlaying$.set(true);
+  if (!recipe.reverse) player.play();
   await flushPromises();
 
   while (timeMs + STEP_MS < durationMs) {
     timeMs += STEP_MS;
-    player.state.positionMs = mapOutputToSourceMs(recipe, timeMs);
     if (laterChange && timeMs >= laterChange.timeMs) editor.applyChange(laterChange.changes);
-    player.emit('timeUpdate', { positionMs: player.state.positionMs });
+    updatePosition();
     await flushPromises();
   }
   const renderedBuffer = await context.startRendering();

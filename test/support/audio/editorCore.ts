@@ -1,6 +1,6 @@
 import { createDefaultRecipe, type Recipe } from '@/lib/editor/recipe';
 import type { MediaInfo } from '@/lib/media/types';
-import type { EditorCore } from '@/stores/editor/types';
+import type { PreviewingEditor } from '@/stores/audio/previewPlayer';
 import { createState } from '@/stores/state';
 import { createVideo } from '@/test/fakes/data';
 import { createFakeClock } from '@/test/fakes/system';
@@ -25,8 +25,9 @@ export async function createEditorCore(
     source: { uri, audioTracks: mediaInfo.audioTracks.map(({ index, trackId }) => ({ index, trackId })) },
     player,
     recipe$,
+    preview: { positionMs$: createState(0), isPlaying$: createState(false) },
     applyChange,
     previewChange: applyChange,
     commitChange() {},
-  } satisfies EditorCore;
+  } satisfies PreviewingEditor;
 }
