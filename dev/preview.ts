@@ -23,10 +23,14 @@ export interface Preview {
 
 const POLL_INTERVAL_MS = 250;
 
-/** Rejects with EADDRINUSE, where Expo would offer another port, whose origin the media server refuses. */
+/** Rejects for a port in use, where Expo would offer another port, whose origin the media server refuses. */
 async function claimPort(requestedPort: number): Promise<number> {
   const server = createServer().listen(requestedPort, 'localhost');
-  await once(server, 'listening');
+  await once(server, 'listening').catch((cause: Error) => {
+    throw new Error(`Cannot use port ${requestedPort} (${cause.message}). Set PORT to another one.`, {
+      cause,
+    });
+  });
   const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;

@@ -13,6 +13,12 @@ function assertFfmpeg(): void {
   }
 }
 
+function getPort(): number {
+  const port = Number(process.env.PORT || DEFAULT_PORT);
+  if (!Number.isInteger(port)) throw new Error(`PORT=${process.env.PORT} is not a port number.`);
+  return port;
+}
+
 async function getMediaDirectory(): Promise<string> {
   const directory = process.env.MEDIA_DIRECTORY;
   if (!directory) return ensureSamples();
@@ -24,7 +30,7 @@ async function getMediaDirectory(): Promise<string> {
 
 async function main(): Promise<void> {
   assertFfmpeg();
-  const port = Number(process.env.PORT || DEFAULT_PORT);
+  const port = getPort();
   const mediaDirectory = await getMediaDirectory();
   const preview = await startPreview({ port, mediaDirectory, isInteractive: true });
 

@@ -28,7 +28,7 @@ function getFileUri(directory: AppDirectory, fileName: string): string {
   return directory === 'thumbnails' ? getHttpUrl(uri) : uri;
 }
 
-export function createFileSystem({ freeBytes, platform }: Scenario): FileSystemService {
+export function createFileSystem({ freeBytes, os }: Scenario): FileSystemService {
   return {
     async getSizeBytes(uri) {
       if (isCloudOnlyUri(uri)) throw new FileError('cloud_only', `uri=${uri} is not on the device`);
@@ -53,7 +53,6 @@ export function createFileSystem({ freeBytes, platform }: Scenario): FileSystemS
     deleteFile: (uri) => callServer('deleteFile', uri),
     getFreeBytes: async () => freeBytes ?? callServer('getFreeBytes'),
     pickFile: async () => (await pickFiles({ multiple: false })).at(0) ?? null,
-    listSiblingFiles: async (videoUri) =>
-      platform === 'ios' ? [] : callServer('listSiblingFiles', videoUri),
+    listSiblingFiles: async (videoUri) => (os === 'ios' ? [] : callServer('listSiblingFiles', videoUri)),
   };
 }

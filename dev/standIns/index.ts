@@ -14,7 +14,7 @@ import { createBrowserPlayer } from './videoPlayer';
 import { VideoView } from './VideoView';
 
 export function createPreviewServices(scenario: Scenario): Services {
-  const capabilities = CAPABILITIES_BY_PLATFORM[scenario.platform];
+  const capabilities = CAPABILITIES_BY_PLATFORM[scenario.os];
   const fileSystem = createFileSystem(scenario);
   const audioDecoder = createAudioDecoder(scenario, capabilities);
   const playableSources = createPlayableSources({ fileSystem, capabilities });

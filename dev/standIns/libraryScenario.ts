@@ -72,14 +72,11 @@ function lengthenNames({ video, folder }: LibraryEntry): LibraryEntry {
 }
 
 /** Turns the media directory's files into the library that `scenario` asks for, newest first. */
-export function applyScenario(
-  files: LibraryEntry[],
-  { platform, videoCount, names }: Scenario,
-): LibraryEntry[] {
+export function applyScenario(files: LibraryEntry[], { os, videoCount, names }: Scenario): LibraryEntry[] {
   let entries = files.toSorted((first, second) =>
     second.video.dateModified.localeCompare(first.video.dateModified),
   );
-  if (platform === 'ios' && entries.length > 0) entries.splice(1, 0, createCloudOnlyEntry(entries[0]));
+  if (os === 'ios' && entries.length > 0) entries.splice(1, 0, createCloudOnlyEntry(entries[0]));
   if (videoCount !== undefined) entries = resizeLibrary(entries, videoCount);
   return names === 'long' ? entries.map(lengthenNames) : entries;
 }

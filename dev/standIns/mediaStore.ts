@@ -35,7 +35,7 @@ export function createMediaStore(scenario: Scenario, fileSystem: FileSystemServi
 
   return {
     supportsPartialAccess: true,
-    supportsImport: scenario.platform === 'ios',
+    supportsImport: scenario.os === 'ios',
 
     getPermissionStatus: async () => permissions.getStatus(),
     async requestPermission() {
@@ -73,7 +73,7 @@ export function createMediaStore(scenario: Scenario, fileSystem: FileSystemServi
     async saveToAlbum(uri) {
       if (scenario.album === 'refused')
         throw new ExportError('album_refused', 'The scenario has album=refused');
-      const isInAlbum = scenario.platform !== 'ios' || permissions.getStatus() === 'granted';
+      const isInAlbum = scenario.os !== 'ios' || permissions.getStatus() === 'granted';
       const { video } = await callServer(
         'copyVideo',
         uri,

@@ -5,7 +5,8 @@ const MAX_VIDEO_COUNT = 100_000;
 const integerSchema = v.pipe(v.string(), v.digits(), v.transform(Number));
 
 const scenarioSchema = v.object({
-  platform: v.optional(v.picklist(['android', 'ios']), 'android'),
+  /** Not named `platform`, a parameter that Expo's server answers with a manifest. */
+  os: v.optional(v.picklist(['android', 'ios']), 'android'),
   /** Replaces the remembered answer. */
   permissionStatus: v.optional(v.picklist(['undetermined', 'granted', 'partial', 'denied'])),
   /** Cuts the library to this length, or extends it with further names for the same files. */
