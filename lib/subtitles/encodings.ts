@@ -3,6 +3,8 @@ import { analyse } from 'chardet';
 
 /** Detection takes time for every byte, and a few pages of dialogue settle it. */
 const SAMPLE_BYTES = 16_384;
+/** chardet's score for valid UTF-8 with few accents, which English prose in a legacy encoding would outscore. */
+const VALID_UTF8_CONFIDENCE = 80;
 
 /** The encodings that the user can choose, by their WHATWG name. */
 export const ENCODING_NAMES = {
@@ -47,6 +49,8 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
   const firstIndex = bytes.findIndex((byte) => byte > 0x7f);
   const startIndex = Math.max(firstIndex - SAMPLE_BYTES / 2, 0) & ~1;
   const matches = analyse(bytes.subarray(startIndex, startIndex + SAMPLE_BYTES));
+  if (matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE))
+    return 'utf-8';
   return matches.map((match) => normalizeEncoding(match.name)).find(isEncoding) ?? 'utf-8';
 }
 

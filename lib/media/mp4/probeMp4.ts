@@ -1,10 +1,13 @@
-import type { ContainerInfo, TrackDescription } from '../containerInfo';
+import { findAudioFormat } from '../codecs/audioFormat';
+import type { AudioDescription, AudioFormat, ContainerInfo, TrackDescription } from '../containerInfo';
 import { snapFrameRate } from '../frameRate';
 import type { ByteSource, Container, TrackInfo } from '../types';
-import { getRequiredBox, readFields } from './boxes';
+import { findBox, getRequiredBox, readFields } from './boxes';
 import { type FragmentTiming, readFragmentTimings } from './fragments';
 import { listSubtitleTracks, type Mp4Movie, type Mp4Track, readMovie } from './movie';
 import { parseAudioEntry, parseSubtitleEntry, parseVideoEntry } from './sampleEntries';
+
+const FRAME_HEADER_BYTES = 16;
 
 function getContainer(brand: string): Container {
   if (brand === '' || brand === 'qt  ') return 'mov';
@@ -30,6 +33,21 @@ async function readFrameRate(source: ByteSource, track: Mp4Track, timing?: Fragm
   return snapFrameRate((sampleCount * track.timescale) / sampleTicks);
 }
 
+/** The sample entry of these codecs says stereo for every layout, and no box corrects it. */
+async function readAudioFormat(source: ByteSource, track: Mp4Track): Promise<AudioFormat> {
+  const entryFormat = parseAudioEntry(track);
+  const offsetBox = findBox(track.sampleTables, 'stco', 'co64');
+  if (!offsetBox || !['mp3', 'dts'].includes(entryFormat.codec)) return entryFormat;
+  const offsets = (await readFields(source, offsetBox)).skip(8);
+  if (offsets.remainingBytes === 0) return entryFormat;
+  const header = await source.readRange(
+    offsets.readUint(offsetBox.type === 'co64' ? 8 : 4),
+    FRAME_HEADER_BYTES,
+  );
+  const frameFormat = findAudioFormat(entryFormat.codec, header);
+  return frameFormat.channels > 0 ? frameFormat : entryFormat;
+}
+
 function getDurationMs(movie: Mp4Movie, timings: Map<number, FragmentTiming>): number {
   const trackDurationsMs = movie.tracks.map(({ trackId, timescale, durationMs }) => {
     const { startTicks = 0, endTicks = 0 } = timings.get(trackId) ?? {};
@@ -44,6 +62,10 @@ export async function probeMp4(source: ByteSource): Promise<ContainerInfo> {
   const movie = await readMovie(source);
   const timings = await readFragmentTimings(source, movie);
   const videoTrack = movie.tracks.find((track) => track.handler === 'vide');
+  const audioTracks: AudioDescription[] = [];
+  for (const track of movie.tracks.filter(({ handler }) => handler === 'soun')) {
+    audioTracks.push({ ...describeTrack(track), ...(await readAudioFormat(source, track)) });
+  }
   return {
     container: getContainer(movie.brand),
     durationMs: getDurationMs(movie, timings),
@@ -52,9 +74,7 @@ export async function probeMp4(source: ByteSource): Promise<ContainerInfo> {
       ...parseVideoEntry(videoTrack),
       frameRate: await readFrameRate(source, videoTrack, timings.get(videoTrack.trackId)),
     },
-    audioTracks: movie.tracks
-      .filter((track) => track.handler === 'soun')
-      .map((track) => ({ ...describeTrack(track), ...parseAudioEntry(track) })),
+    audioTracks,
     subtitleTracks: listSubtitleTracks(movie).map((track) => ({
       ...describeTrack(track),
       ...parseSubtitleEntry(track),
