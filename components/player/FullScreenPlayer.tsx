@@ -15,6 +15,7 @@ import type { PlayerLayout } from '@/hooks/usePlayerLayout';
 import { PlayerControls } from './controls/PlayerControls';
 import { HEADER_HEIGHT } from './controls/PlayerHeader';
 import { UNLOCK_AREA_HEIGHT, UnlockButton } from './controls/UnlockButton';
+import { FadingLayer } from './FadingLayer';
 import { GestureIndicator } from './GestureIndicator';
 import { GestureSurface } from './GestureSurface';
 import { LoadStatus } from './LoadStatus';
@@ -61,10 +62,12 @@ export function FullScreenPlayer({ layout }: { layout: PlayerLayout }): ReactNod
       ) : (
         <LoadStatus layout={layout} />
       )}
-      {hasControls && (
+      <FadingLayer isShown={hasControls}>
         <PlayerControls layout={layout} onRotate={rotateScreen} onFooterHeightChange={setFooterHeight} />
-      )}
-      {hasUnlockButton && <UnlockButton />}
+      </FadingLayer>
+      <FadingLayer isShown={hasUnlockButton}>
+        <UnlockButton />
+      </FadingLayer>
       <PlayerPanel layout={layout} />
     </Animated.View>
   );

@@ -9,6 +9,7 @@ import { useStores } from '@/contexts/StoresContext';
 import { TRANSITION, usePlayerLayout } from '@/hooks/usePlayerLayout';
 import { interpolateRect } from '@/lib/player/layout';
 
+import { AnimatedLayer } from './AnimatedLayer';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import { MiniPlayer } from './MiniPlayer';
 import { VideoSurface } from './VideoSurface';
@@ -34,21 +35,20 @@ export function PlayerLayer({ hasTabBar }: PlayerLayerProps): ReactNode {
 
   return (
     <DarkTheme>
-      <View style={[styles.layer, styles.clipped, isClosed && styles.closed]}>
-        <Animated.View style={[styles.layer, slideStyle]}>
+      <View style={[styles.layer, isClosed && styles.closed]}>
+        <AnimatedLayer style={slideStyle}>
           <Animated.View style={[styles.background, backgroundStyle]} />
           {presentation === 'mini' && <MiniPlayer layout={layout} />}
           <VideoSurface layout={layout} />
           {presentation === 'full' && <FullScreenPlayer layout={layout} />}
-        </Animated.View>
+        </AnimatedLayer>
       </View>
     </DarkTheme>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  clipped: { overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   closed: { opacity: 0, pointerEvents: 'none' },
   background: { position: 'absolute', backgroundColor: darkColors.videoBackground },
 });

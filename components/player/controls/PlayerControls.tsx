@@ -1,9 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { durationsMs } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import type { PlayerLayout } from '@/hooks/usePlayerLayout';
 
@@ -15,8 +13,6 @@ import { ResumeOffer } from './ResumeOffer';
 import { ResumePrompt } from './ResumePrompt';
 import { TransportButtons } from './TransportButtons';
 
-const ENTERING = FadeIn.duration(durationsMs.press);
-const EXITING = FadeOut.duration(durationsMs.press);
 const COMPACT_SHORT_SIDE = 360;
 
 interface PlayerControlsProps {
@@ -47,32 +43,25 @@ export function PlayerControls({ layout, onRotate, onFooterHeightChange }: Playe
   }
 
   return (
-    <Animated.View
-      entering={ENTERING}
-      exiting={EXITING}
-      style={[StyleSheet.absoluteFill, styles.passThrough]}
-    >
-      <View onStartShouldSetResponderCapture={restartAutoHide} style={styles.column}>
-        <PlayerHeader isLandscape={isLandscape}>
-          <HeaderActions isLandscape={isLandscape} />
-        </PlayerHeader>
-        <View style={[styles.column, styles.center]}>
-          {renderCenter()}
-          <ResumeOffer />
-        </View>
-        <PlayerFooter
-          isLandscape={isLandscape}
-          isCompact={isCompact}
-          onRotate={onRotate}
-          onHeightChange={onFooterHeightChange}
-        />
+    <View onStartShouldSetResponderCapture={restartAutoHide} style={styles.column}>
+      <PlayerHeader isLandscape={isLandscape}>
+        <HeaderActions isLandscape={isLandscape} />
+      </PlayerHeader>
+      <View style={[styles.column, styles.center]}>
+        {renderCenter()}
+        <ResumeOffer />
       </View>
-    </Animated.View>
+      <PlayerFooter
+        isLandscape={isLandscape}
+        isCompact={isCompact}
+        onRotate={onRotate}
+        onHeightChange={onFooterHeightChange}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  passThrough: { pointerEvents: 'box-none' },
   column: { flex: 1, pointerEvents: 'box-none' },
   center: { zIndex: 1, alignItems: 'center', justifyContent: 'center' },
 });

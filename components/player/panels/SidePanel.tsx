@@ -1,15 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { borderWidths, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import type { PlayerLayout } from '@/hooks/usePlayerLayout';
 
 interface SidePanelProps {
@@ -35,20 +35,14 @@ export function SidePanel({
   const { sidePanelWidth: width, panelProgress } = layout;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [isOnScreen, setIsOnScreen] = useState(false);
+  const isOnScreen = useIsOnScreen(isOpen, panelProgress);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (1 - panelProgress.get()) * width }],
   }));
 
   useBackHandler(isOpen, onClose);
-  useAnimatedReaction(
-    () => panelProgress.get() > 0,
-    (isVisible, wasVisible) => {
-      if (isVisible !== wasVisible) scheduleOnRN(setIsOnScreen, isVisible);
-    },
-  );
 
-  if (!isOpen && !isOnScreen) return null;
+  if (!isOnScreen) return null;
   return (
     <>
       {isOpen && (

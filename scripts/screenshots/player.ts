@@ -1,0 +1,194 @@
+import type { Page } from 'playwright-core';
+
+import type { CaptureOptions, FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
+import type { Point } from '@/lib/player/gestures';
+
+const ALL_SCREENS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
+const MOVE_STEP_COUNT = 6;
+const HOLD_MS = 1_000;
+const TRANSITION_MS = 400;
+
+async function pressButton(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'tab' = 'button',
+): Promise<void> {
+  // A click on a sheet that is still sliding in would scroll its container.
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.getByRole(role, { name, exact: true }).last().click();
+}
+
+async function openVideo(page: Page, title: string): Promise<void> {
+  await pressButton(page, 'All videos', 'tab');
+  await pressButton(page, new RegExp(`^${title},`));
+}
+
+async function openPausedVideo(page: Page, title: string): Promise<void> {
+  await openVideo(page, title);
+  await pressButton(page, 'Pause');
+}
+
+async function getSeekBarPoint(page: Page, ratio: number): Promise<Point> {
+  const seekBar = page.getByTestId('seek bar').last();
+  await page.waitForTimeout(TRANSITION_MS);
+  const box = await seekBar.boundingBox();
+  if (!box) throw new Error('The seek bar has no bounding box');
+  return { x: box.x + box.width * ratio, y: box.y + box.height / 2 };
+}
+
+async function seekTo(page: Page, ratio: number): Promise<void> {
+  const { x, y } = await getSeekBarPoint(page, ratio);
+  await page.mouse.click(x, y);
+}
+
+/** Moves one finger for each pair of points, and lifts them after `whileHeld`. */
+async function dragFingers(
+  page: Page,
+  paths: [Point, Point][],
+  whileHeld: () => Promise<void>,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
+    const ratio = step / MOVE_STEP_COUNT;
+    const touchPoints = paths.map(([from, to], id) => ({
+      id,
+      x: from.x + (to.x - from.x) * ratio,
+      y: from.y + (to.y - from.y) * ratio,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await whileHeld();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function captureMenu({ page, capture }: FlowContext): Promise<void> {
+  await openPausedVideo(page, 'Last night at the pier');
+  await capture('controls', { ...ALL_SCREENS, screens: ['portrait', 'small', 'landscape', 'tablet'] });
+  await pressButton(page, 'Playback menu');
+  await pressButton(page, '1.25×', 'radio');
+  await pressButton(page, 'A-B repeat: Off');
+  await seekTo(page, 0.3);
+  await pressButton(page, 'Set A');
+  await pressButton(page, 'Set B');
+  await capture('repeat-refused', ALL_SCREENS);
+  await seekTo(page, 0.6);
+  await pressButton(page, 'Set B');
+  await seekTo(page, 0.43);
+  await capture('repeat', ALL_SCREENS);
+  await pressButton(page, 'Back to menu');
+  await pressButton(page, 'Sleep timer: Off');
+  await capture('sleep-off', ALL_SCREENS);
+  await pressButton(page, '30 min', 'radio');
+  await capture('sleep', ALL_SCREENS);
+  await pressButton(page, 'Back to menu');
+  await capture('menu', ALL_SCREENS);
+  await page.waitForTimeout(2 * TRANSITION_MS);
+  await page.mouse.click(100, 100);
+  await capture('modes', ALL_SCREENS);
+  for (const scaleMode of ['fill', 'stretch', 'original']) {
+    await pressButton(page, 'Change scaling');
+    await capture(`scaling-${scaleMode}`, { isAlwaysDark: true, screens: ['portrait', 'landscape'] });
+  }
+}
+
+function createGestureFlow(screen: 'portrait' | 'landscape', width: number, height: number): ScreenshotFlow {
+  const getPoint = (x: number, y: number): Point => ({ x: x * width, y: y * height });
+  return {
+    name: `gestures-${screen}`,
+    screen,
+    async run({ page, capture }) {
+      const captureState = (name: string): Promise<void> =>
+        capture(name, { isAlwaysDark: true, screens: [screen] });
+      const captureDrag = (name: string, ...paths: [Point, Point][]): Promise<void> =>
+        dragFingers(page, paths, () => captureState(name));
+
+      await openPausedVideo(page, 'Canyon road at sunrise');
+      await captureDrag('seek-preview', [await getSeekBarPoint(page, 0.1), await getSeekBarPoint(page, 0.4)]);
+      await captureDrag('brightness', [getPoint(0.15, 0.3), getPoint(0.15, 0.5)]);
+      await captureDrag('volume', [getPoint(0.85, 0.3), getPoint(0.85, 0.55)]);
+      await captureDrag('scrub', [getPoint(0.3, 0.3), getPoint(0.6, 0.3)]);
+      await captureDrag('boost', [getPoint(0.5, 0.3), getPoint(0.5, 0.3)]);
+      await captureDrag(
+        'zoom',
+        [getPoint(0.4, 0.3), getPoint(0.2, 0.3)],
+        [getPoint(0.6, 0.3), getPoint(0.8, 0.3)],
+      );
+      await captureState('zoomed');
+      await pressButton(page, /^Zoom:/);
+      await pressButton(page, 'Lock controls');
+      await captureState('locked');
+      await page.getByRole('button', { name: 'Hold to unlock' }).click({ delay: HOLD_MS });
+      // The indicator of a skip is gone sooner than a capture settles, unless the taps go on.
+      const { x, y } = getPoint(0.85, 0.3);
+      const interval = setInterval(() => void page.mouse.dblclick(x, y), TRANSITION_MS);
+      await captureState('skip').finally(() => clearInterval(interval));
+    },
+  };
+}
+
+export const flows: ScreenshotFlow[] = [
+  { name: 'menu', run: captureMenu },
+  createGestureFlow('portrait', 390, 844),
+  createGestureFlow('landscape', 844, 390),
+  {
+    name: 'resume',
+    async run({ page, capture }) {
+      await openPausedVideo(page, 'Meadow in May');
+      await seekTo(page, 0.4);
+      await pressButton(page, 'Minimize player');
+      await capture('mini');
+      await pressButton(page, 'Close player');
+      await openPausedVideo(page, 'Meadow in May');
+      await capture('resumed', ALL_SCREENS);
+      await pressButton(page, 'Minimize player');
+      await pressButton(page, 'Settings');
+      await pressButton(page, 'Ask', 'radio');
+      await capture('mini-without-tabs', { screens: ['portrait'] });
+      await pressButton(page, 'Close player');
+      await pressButton(page, 'Back');
+      await openVideo(page, 'Meadow in May');
+      await capture('resume-prompt', ALL_SCREENS);
+      await seekTo(page, 0.98);
+      await pressButton(page, 'Play');
+      await page.getByText('Up next').waitFor();
+      await capture('ended', ALL_SCREENS);
+    },
+  },
+  {
+    name: 'portrait-video',
+    scenario: { openWith: 'Camera/Balloon festival.mp4' },
+    async run({ page, capture }) {
+      await pressButton(page, 'Pause');
+      await capture('portrait-video', ALL_SCREENS);
+      await pressButton(page, 'Playback menu');
+      await capture('portrait-video-menu', ALL_SCREENS);
+    },
+  },
+  {
+    name: 'unplayable',
+    scenario: { openWith: 'Downloads/Grandma’s garden 2006.wmv' },
+    async run({ page, capture }) {
+      await page.getByText("This file can't be played").waitFor();
+      await capture('unplayable', ALL_SCREENS);
+      await pressButton(page, 'Info');
+      await capture('unplayable-info', ALL_SCREENS);
+    },
+  },
+  {
+    name: 'preparing',
+    scenario: { os: 'ios' },
+    async run({ page, capture }) {
+      await openVideo(page, 'Summer in Lisbon');
+      await capture('cloud-only', ALL_SCREENS);
+      await pressButton(page, 'Minimize player');
+      // A copy whose writes never finish stays in the preparing state.
+      await page.route(/\/methods\/writeRange/, () => {});
+      await openVideo(page, 'The Lighthouse Keeper');
+      await page.getByText('Preparing video').waitFor();
+      await capture('preparing', ALL_SCREENS);
+    },
+  },
+];
