@@ -1,50 +1,55 @@
 const ESM_PACKAGES = ['@exodus/bytes', 'mediabunny'];
-const REACT_NATIVE_PACKAGES = [
-  '@expo',
-  '@gorhom',
-  '@react-native',
+/** Plain JavaScript with no Flow and no worklet, which SWC converts many times faster than Babel. */
+const PRECOMPILED_PACKAGES = [
+  ...ESM_PACKAGES,
   '@react-navigation',
   '@shopify/flash-list',
-  'expo',
-  'react-native',
+  'react-native-paper',
   'standard-navigation',
+];
+const REACT_NATIVE_PACKAGES = ['@expo', '@gorhom', '@react-native', 'expo', 'react-native'];
+const SWC_TRANSFORM = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
 ];
 
 const ignoreAllExcept = (packages) => [`/node_modules/(?!${packages.join('|')})`];
-const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/.cache'],
-};
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.cache'];
 
 const createNodeProject = (displayName, testMatch) => ({
-  ...sharedOptions,
   displayName,
   testMatch,
+  moduleNameMapper,
+  modulePathIgnorePatterns,
   testEnvironment: 'node',
-  testEnvironmentOptions: { customExportConditions: ['node', 'require', 'module-sync'] },
-  transform: {
-    '\\.m?[jt]sx?$': [
-      '@swc/jest',
-      { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
-    ],
-  },
+  transform: { '\\.m?[jt]sx?$': SWC_TRANSFORM },
   transformIgnorePatterns: ignoreAllExcept(ESM_PACKAGES),
 });
 
 const createPhoneProject = (platform) => ({
-  ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // Metro loads this source too. The worklets in the package's CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
+  modulePathIgnorePatterns,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.ts'],
-  transformIgnorePatterns: ignoreAllExcept([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+  transform: { [`/node_modules/(${PRECOMPILED_PACKAGES.join('|')})/.+\\.[cm]?js$`]: SWC_TRANSFORM },
+  transformIgnorePatterns: ignoreAllExcept([...PRECOMPILED_PACKAGES, ...REACT_NATIVE_PACKAGES]),
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createNodeProject('unit', ['<rootDir>/test/**/*.test.ts', '!<rootDir>/test/{media,e2e}/**']),
+    {
+      ...createNodeProject('unit', ['<rootDir>/test/**/*.test.ts']),
+      testPathIgnorePatterns: ['<rootDir>/test/(media|e2e)/'],
+    },
     createNodeProject('media', ['<rootDir>/test/media/**/*.test.ts']),
     createNodeProject('e2e', ['<rootDir>/test/e2e/**/*.test.ts']),
     createPhoneProject('android'),

@@ -135,7 +135,7 @@ export function Slider(props: SliderProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   disabled: { opacity: DISABLED_OPACITY },
-  label: { minWidth: 72 },
+  label: { minWidth: 76 },
   value: { minWidth: 66, textAlign: 'right' },
   touchArea: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: THUMB_WIDTH / 2 },
   track: { height: 6, borderRadius: radii.tag, pointerEvents: 'none' },

@@ -7,28 +7,43 @@ export interface TextPart {
 
 export type Search<Item> = (query: string) => Item[];
 
+/** Items with the folded text of each at the same index. */
+interface Candidates<Item> {
+  items: Item[];
+  keys: string[];
+}
+
 function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
+function filterByTerm<Item>({ items, keys }: Candidates<Item>, term: string): Candidates<Item> {
+  const matchedItems: Item[] = [];
+  const matchedKeys: string[] = [];
+  for (let index = 0; index < keys.length; index += 1) {
+    if (!keys[index].includes(term)) continue;
+    matchedItems.push(items[index]);
+    matchedKeys.push(keys[index]);
+  }
+  return { items: matchedItems, keys: matchedKeys };
+}
+
 /** Returns a function that finds, in order, the items whose text holds every word of a query. */
 export function createSearch<Item>(items: Item[], getText: (item: Item) => string): Search<Item> {
-  const keys = transformTexts(items.map(getText), foldText);
-  const allIndices = items.map((_, index) => index);
-  let lastResult = { terms: [] as string[], indices: allIndices };
+  const allCandidates = { items, keys: transformTexts(items.map(getText), foldText) };
+  let lastTerms: string[] = [];
+  let lastMatches = allCandidates;
 
   return (query) => {
     const terms = splitQuery(query);
     if (terms.length === 0) return [];
 
     // Typing usually extends the query, and then only the previous matches can still match.
-    const isNarrower = lastResult.terms.every((term, index) => terms[index]?.includes(term));
-    let indices = isNarrower ? lastResult.indices : allIndices;
-    const newTerms = isNarrower ? terms.filter((term) => !lastResult.terms.includes(term)) : terms;
-    for (const term of newTerms) indices = indices.filter((index) => keys[index].includes(term));
-
-    lastResult = { terms, indices };
-    return indices.map((index) => items[index]);
+    const isNarrower = lastTerms.every((term, index) => terms[index]?.includes(term));
+    const newTerms = isNarrower ? terms.filter((term) => !lastTerms.includes(term)) : terms;
+    lastMatches = newTerms.reduce(filterByTerm, isNarrower ? lastMatches : allCandidates);
+    lastTerms = terms;
+    return lastMatches.items;
   };
 }
 

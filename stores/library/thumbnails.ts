@@ -105,7 +105,6 @@ export function createThumbnailsStore({
     getCachedUri: (video, options = {}) => urisByFileName.get(getFileName(video, options)) ?? null,
 
     async loadUri(video, options = {}, signal) {
-      if (video.isCloudOnly) return null;
       await (indexing ??= indexFiles());
       const fileName = getFileName(video, options);
       const cachedUri = urisByFileName.get(fileName);

@@ -12,4 +12,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
 }));
 
+// The test renderer has no native view tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 jest.useFakeTimers();
+
+// Where Node's Buffer exists, this library takes Expo's UTF-8-only TextDecoder for a complete one. Hermes has no Buffer.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });
