@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 const COMPACT_MAX_HEIGHT = 680;
 const NARROW_MAX_WIDTH = 374;
 const SIDE_PANEL_MIN_WIDTH = 700;
-const PANEL_MAX_HEIGHT_RATIO = 0.3;
 
 interface EditorLayout {
   /** The window is short, so the timeline gives up height to the picture. */
@@ -11,7 +10,6 @@ interface EditorLayout {
   isNarrow: boolean;
   /** The tool's controls are beside the picture, not below it. */
   hasSidePanel: boolean;
-  panelMaxHeight: number;
 }
 
 export function useEditorLayout(): EditorLayout {
@@ -20,6 +18,5 @@ export function useEditorLayout(): EditorLayout {
     isCompact: height <= COMPACT_MAX_HEIGHT,
     isNarrow: width <= NARROW_MAX_WIDTH,
     hasSidePanel: width >= SIDE_PANEL_MIN_WIDTH && width > height,
-    panelMaxHeight: height * PANEL_MAX_HEIGHT_RATIO,
   };
 }

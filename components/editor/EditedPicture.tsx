@@ -24,7 +24,9 @@ export function EditedPicture({ editor, availableSize, isUncropped }: EditedPict
   const { VideoView } = useServices().videoPlayer;
   const recipe = useRecipe(editor);
   const [isComparing, setIsComparing] = useState(false);
-  const colorMatrix = getColorMatrix(recipe);
+  // Only these fields make a new matrix, which costs iOS a new video composition.
+  const { filter, brightness, contrast, saturation } = recipe;
+  const colorMatrix = getColorMatrix({ filter, brightness, contrast, saturation });
   const canCompare = !isIdentityColorMatrix(colorMatrix);
   const { frameSize, videoBounds, rotationDegrees, scaleY } = getPictureLayout(
     isUncropped ? { ...recipe, crop: undefined } : recipe,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useEditorLayout } from '@/hooks/useEditorLayout';
 
 interface EditorTitleProps {
   title: string;
@@ -10,9 +11,10 @@ interface EditorTitleProps {
 }
 
 export function EditorTitle({ title, status, isError }: EditorTitleProps): ReactNode {
+  const { isNarrow } = useEditorLayout();
   return (
     <View style={styles.titles}>
-      <Text variant="title" role="heading" numberOfLines={1}>
+      <Text variant={isNarrow ? 'label' : 'title'} role="heading" numberOfLines={1}>
         {title}
       </Text>
       {status !== undefined && (

@@ -24,7 +24,7 @@ export function StageActions({ editor }: { editor: EditorStore }): ReactNode {
         {tool === 'trim' && <ZoomButtons timeline={editor.timeline} />}
         {(tool === 'filter' || tool === 'adjust') && hasColorChanges && (
           <Text variant="caption" style={[styles.hint, { backgroundColor: colors.overlay }]}>
-            Hold the picture to compare
+            Hold picture to compare
           </Text>
         )}
       </View>

@@ -1,11 +1,11 @@
 import { useSelector } from '@legendapp/state/react';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { borderWidths, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { type Tool, TOOLS } from '@/lib/editor/tools';
+import { TOOLS } from '@/lib/editor/tools';
 import type { EditorStore } from '@/stores/editor/editor';
 
 import { ToolBarItem } from './ToolBarItem';
@@ -27,11 +27,11 @@ export function ToolBar({ editor }: { editor: EditorStore }): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const selectedTool = useSelector(editor.tool$);
   const itemWidth = getItemWidth(width);
+  const scrollX = Math.max((TOOLS.indexOf(selectedTool) + 0.5) * itemWidth - width / 2, 0);
 
-  function selectTool(tool: Tool): void {
-    editor.selectTool(tool);
-    scrollRef.current?.scrollTo({ x: Math.max((TOOLS.indexOf(tool) + 0.5) * itemWidth - width / 2, 0) });
-  }
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollX });
+  }, [scrollX]);
 
   return (
     <View
@@ -54,7 +54,7 @@ export function ToolBar({ editor }: { editor: EditorStore }): ReactNode {
             tool={tool}
             width={itemWidth}
             isSelected={tool === selectedTool}
-            onPress={() => selectTool(tool)}
+            onPress={() => editor.selectTool(tool)}
           />
         ))}
       </ScrollView>
@@ -64,5 +64,5 @@ export function ToolBar({ editor }: { editor: EditorStore }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: borderWidths.card },
-  items: { flexGrow: 1, justifyContent: 'center' },
+  items: { flexGrow: 1, justifyContent: 'center', paddingRight: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ComponentType, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AudioTool } from '@/components/audio/AudioTool';
 import { borderWidths, MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
@@ -21,6 +21,9 @@ import { TrimTool } from './tools/TrimTool';
 
 /** Most tools fit this height, so that the picture keeps its size when the tool changes. */
 const PANEL_MIN_HEIGHT = 144;
+/** Shares of the window above which a panel scrolls. The audio tool also has a taller waveform. */
+const MAX_HEIGHT_RATIO = 0.38;
+const AUDIO_MAX_HEIGHT_RATIO = 0.3;
 const SIDE_PANEL_WIDTH = 380;
 
 const TOOL_COMPONENTS: Record<Tool, ComponentType<{ editor: EditorStore }>> = {
@@ -38,20 +41,19 @@ const TOOL_COMPONENTS: Record<Tool, ComponentType<{ editor: EditorStore }>> = {
 
 export function ToolPanel({ editor }: { editor: EditorStore }): ReactNode {
   const colors = useColors();
-  const { hasSidePanel, panelMaxHeight } = useEditorLayout();
+  const { hasSidePanel } = useEditorLayout();
+  const { height } = useWindowDimensions();
   const tool = useSelector(editor.tool$);
   const ToolComponent = TOOL_COMPONENTS[tool];
+  const maxHeight = height * (tool === 'audio' ? AUDIO_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO);
 
   return (
     <ScrollView
       key={tool}
       alwaysBounceVertical={false}
       persistentScrollbar
-      style={[
-        styles.panel,
-        hasSidePanel ? [styles.side, { borderColor: colors.divider }] : { maxHeight: panelMaxHeight },
-      ]}
-      contentContainerStyle={styles.content}
+      style={[styles.panel, hasSidePanel ? [styles.side, { borderColor: colors.divider }] : { maxHeight }]}
+      contentContainerStyle={[styles.content, tool !== 'filter' && styles.limitedWidth]}
     >
       <ToolComponent editor={editor} />
     </ScrollView>
@@ -61,10 +63,10 @@ export function ToolPanel({ editor }: { editor: EditorStore }): ReactNode {
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, flexShrink: 0 },
   side: { width: SIDE_PANEL_WIDTH, borderLeftWidth: borderWidths.control },
+  limitedWidth: { maxWidth: MAX_CONTENT_WIDTH },
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     minHeight: PANEL_MIN_HEIGHT,
     alignSelf: 'center',
     justifyContent: 'center',

@@ -68,6 +68,17 @@ export function getVisibleTiles(viewport: Viewport, durationMs: number): TimeRan
   }));
 }
 
+/** The tiles of each wider zoom level that contain `tile`, shortest first. */
+export function getEnclosingTiles(tile: TimeRange, durationMs: number): TimeRange[] {
+  const level = Math.round(Math.log2(durationMs / getSpanMs(tile)));
+  const middleMs = (tile.startMs + tile.endMs) / 2;
+  return Array.from({ length: level }, (_, index) => {
+    const tileMs = durationMs / 2 ** (level - 1 - index);
+    const tileIndex = Math.floor(middleMs / tileMs);
+    return { startMs: tileIndex * tileMs, endMs: (tileIndex + 1) * tileMs };
+  });
+}
+
 /** Round times inside `viewport`, far enough apart for their labels. */
 export function getRulerTicks(viewport: Viewport): { timesMs: number[]; intervalMs: number } {
   const minIntervalMs = (MIN_TICK_SPACING / viewport.width) * getSpanMs(viewport);

@@ -6,15 +6,16 @@ import {
   mapOutputToSourceMs,
   mapSourceToOutputMs,
 } from '@/lib/editor/timeMapping';
-import type { MediaInfo } from '@/lib/media/types';
+import type { MediaInfo, Size } from '@/lib/media/types';
 import type { Clock } from '@/services/system';
 import type { VideoPlayer } from '@/services/videoPlayer';
 import { createState, type ReadonlyState } from '@/stores/state';
 import { clamp } from '@/utils/math';
 
 const TIME_UPDATE_INTERVAL_MS = 33;
-/** Each step is an exact seek, which decodes from the previous keyframe and needs time to finish. */
-const REVERSE_STEP_INTERVAL_MS = 125;
+const MIN_REVERSE_STEP_MS = 125;
+const MAX_REVERSE_STEP_MS = 400;
+const REVERSE_PIXELS_PER_MS = 10_000;
 const SCRUB_SETTLE_TIMEOUT_MS = 120;
 
 /** Plays the recipe's timing on the source. Positions are in source time. */
@@ -32,12 +33,18 @@ export interface Preview {
   dispose(): void;
 }
 
+/** A step is an exact seek, which decodes from the previous keyframe and shows nothing if the next one interrupts it. */
+function getReverseStepMs({ width, height }: Size): number {
+  return clamp((width * height) / REVERSE_PIXELS_PER_MS, MIN_REVERSE_STEP_MS, MAX_REVERSE_STEP_MS);
+}
+
 export function createPreview(
   player: VideoPlayer,
   recipe$: ReadonlyState<Recipe>,
-  { durationMs, frameRate }: MediaInfo,
+  mediaInfo: MediaInfo,
   clock: Clock,
 ): Preview {
+  const { durationMs, frameRate } = mediaInfo;
   const positionMs$ = createState(0);
   const isPlaying$ = createState(false);
   const getLastFrameMs = (endMs: number): number => Math.max(getAdjacentBoundaryMs(endMs, -1, frameRate), 0);
@@ -76,9 +83,9 @@ export function createPreview(
     showFrame(getBoundaryMs(boundary));
   }
 
-  /** A segment is left half an update early, so that the removed frames after it are seldom shown. */
+  /** A segment is left up to one update early, so that the removed frames after it are seldom shown. */
   function getLookaheadMs(): number {
-    return (TIME_UPDATE_INTERVAL_MS / 2) * player.getSpeed();
+    return TIME_UPDATE_INTERVAL_MS * player.getSpeed();
   }
 
   function followSegments(positionMs: number): void {
@@ -98,7 +105,7 @@ export function createPreview(
       previousTimeMs = timeMs;
       if (outputMs >= getOutputDurationMs(recipe)) skipTo('end');
       else seekTo(mapOutputToSourceMs(recipe, outputMs));
-    }, REVERSE_STEP_INTERVAL_MS);
+    }, getReverseStepMs(mediaInfo));
   }
 
   function play(): void {

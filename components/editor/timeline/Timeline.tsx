@@ -45,8 +45,8 @@ export function Timeline({ editor }: { editor: EditorStore }): ReactNode {
     .runOnJS(true)
     .onChange(({ scaleChange, focalX }) => timeline.zoomBy(scaleChange, focalX - TRACK_INSET));
 
-  // In a short window, the crop frame needs the height more.
-  if (isCompact && isCropTool(tool)) return null;
+  // In a short window, the crop frame and the presets need the height more.
+  if (isCompact && (isCropTool(tool) || tool === 'compress')) return null;
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, Gesture.Race(pan, tap))}>

@@ -1,4 +1,10 @@
-import { getRulerTicks, getVisibleTiles, scrollViewport, zoomViewport } from '@/lib/editor/viewport';
+import {
+  getEnclosingTiles,
+  getRulerTicks,
+  getVisibleTiles,
+  scrollViewport,
+  zoomViewport,
+} from '@/lib/editor/viewport';
 
 const FILM_MS = 7_200_000;
 const WHOLE_FILM = { startMs: 0, endMs: FILM_MS, width: 330 };
@@ -39,6 +45,14 @@ test('reuses the frames of the wider view after zooming in', () => {
   const tiles = getVisibleTiles({ ...WHOLE_FILM, endMs: FILM_MS / 2 }, FILM_MS);
 
   expect(tiles.slice(0, 3).map(({ startMs }) => startMs)).toEqual([0, 450_000, 900_000]);
+});
+
+test('lists the tiles that contain a tile, up to the whole video', () => {
+  expect(getEnclosingTiles({ startMs: 5_000, endMs: 6_000 }, 8_000)).toEqual([
+    { startMs: 4_000, endMs: 6_000 },
+    { startMs: 4_000, endMs: 8_000 },
+    { startMs: 0, endMs: 8_000 },
+  ]);
 });
 
 test('labels a two-hour film every 30 minutes', () => {
