@@ -18,6 +18,11 @@ import { remuxFile } from './remuxFile';
 const FINGERPRINT_BYTES = 4096;
 /** The copy's video track has ID 1. */
 const FIRST_AUDIO_TRACK_ID = 2;
+/**
+ * The summed duration of all tracks above which a copy is fragmented. A film with several tracks has millions of
+ * packets, whose index would not fit in memory.
+ */
+const MAX_UNFRAGMENTED_TRACK_MS = 1_200_000;
 
 interface PlayableSourcesDependencies {
   fileSystem: FileSystemService;
@@ -37,16 +42,18 @@ export function createPlayableSources({
     options: PrepareOptions,
   ): Promise<PlayableSource> {
     const source = await openByteSource(fileSystem, uri);
-    const audioTracks = await filterCopyableAudioTracks(source, mediaInfo.audioTracks.filter(isDecodable));
+    const copyableTracks = await filterCopyableAudioTracks(source, mediaInfo.audioTracks);
+    const audioTrackIndices = copyableTracks.filter(isDecodable).map(({ index }) => index);
     const copyUri = await cache.ensureFile(
       {
-        key: await createCacheKey(uri, source, audioTracks),
+        key: await createCacheKey(uri, source, audioTrackIndices),
         expectedBytes: source.sizeBytes,
         writeFile: (outputUri, signal, onProgress) =>
           remuxFile(fileSystem, source, outputUri, {
+            mediaInfo,
             range: { startMs: 0, endMs: mediaInfo.durationMs },
-            audioTracks,
-            captureTimeMs: mediaInfo.captureTimeMs,
+            audioTrackIndices,
+            isFragmented: mediaInfo.durationMs * (1 + audioTrackIndices.length) > MAX_UNFRAGMENTED_TRACK_MS,
             signal,
             onProgress,
           }),
@@ -56,7 +63,7 @@ export function createPlayableSources({
     return {
       uri: copyUri,
       audioTracks: mediaInfo.audioTracks.map((track) => {
-        const index = audioTracks.indexOf(track);
+        const index = audioTrackIndices.indexOf(track.index);
         return index < 0 ? null : { index, trackId: FIRST_AUDIO_TRACK_ID + index };
       }),
     };
@@ -88,12 +95,7 @@ export function createPlayableSources({
 }
 
 /** The first bytes tell a replaced file of the same size from the one that was copied. */
-async function createCacheKey(
-  uri: string,
-  source: ByteSource,
-  audioTracks: AudioTrackInfo[],
-): Promise<string> {
+async function createCacheKey(uri: string, source: ByteSource, audioTrackIndices: number[]): Promise<string> {
   const fingerprint = await source.readRange(0, FINGERPRINT_BYTES);
-  const trackIds = audioTracks.map(({ trackId }) => trackId);
-  return hashText([uri, source.sizeBytes, trackIds.join(), fingerprint.join()].join('\n'));
+  return hashText([uri, source.sizeBytes, audioTrackIndices.join(), fingerprint.join()].join('\n'));
 }

@@ -25,6 +25,10 @@ export interface PlaybackCache {
   ensureFile(entry: CacheEntry, options: PrepareOptions): Promise<string>;
 }
 
+function sumSizes(files: FileEntry[]): number {
+  return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+}
+
 export function createPlaybackCache(fileSystem: FileSystemService): PlaybackCache {
   const tasks = createSharedTasks();
   /** Keys used since launch, the most recent last. */
@@ -39,23 +43,21 @@ export function createPlaybackCache(fileSystem: FileSystemService): PlaybackCach
   async function freeSpace(files: FileEntry[], { key, expectedBytes }: CacheEntry): Promise<void> {
     const isInUse = ({ name }: FileEntry): boolean =>
       removeExtension(name) !== key && tasks.isRunning(removeExtension(name));
-    let cacheBytes = files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, expectedBytes);
+    let cacheBytes = sumSizes(files) + expectedBytes;
     let missingBytes = expectedBytes + RESERVED_FREE_BYTES - (await fileSystem.getFreeBytes());
 
     const idleFiles = files.filter((file) => !isInUse(file));
     const partialFiles = idleFiles.filter(({ name }) => name.endsWith(PARTIAL_EXTENSION));
     const completeFiles = idleFiles.filter(({ name }) => name.endsWith(COMPLETE_EXTENSION));
-    for (const file of [...partialFiles, ...completeFiles.sort(compareByLastUse)]) {
+    const canFit = missingBytes <= sumSizes(idleFiles);
+    for (const file of [...partialFiles, ...(canFit ? completeFiles.sort(compareByLastUse) : [])]) {
       if (!partialFiles.includes(file) && cacheBytes <= MAX_CACHE_BYTES && missingBytes <= 0) break;
       await fileSystem.deleteFile(file.uri);
       cacheBytes -= file.sizeBytes;
       missingBytes -= file.sizeBytes;
     }
-    if (missingBytes > 0) {
-      throw new FileError(
-        'insufficient_storage',
-        `A copy of sizeBytes=${expectedBytes} lacks ${missingBytes} bytes`,
-      );
+    if (!canFit) {
+      throw new FileError('insufficient_storage', `A copy of expectedBytes=${expectedBytes} does not fit`);
     }
   }
 

@@ -64,9 +64,10 @@ async function copySource(
   const plan = createCopyPlan({ ...recipe, trimStartMs: range.startMs, trimEndMs: range.endMs }, mediaInfo);
   await checkStorage(fileSystem, plan);
   await remuxFile(fileSystem, source, job.outputUri, {
+    mediaInfo,
     range,
-    audioTracks: plan.audioTrack ? [plan.audioTrack] : [],
-    captureTimeMs: plan.captureTimeMs,
+    audioTrackIndices: plan.audioTrack ? [plan.audioTrack.index] : [],
+    isFragmented: false,
     signal,
     onProgress: createProgressStages(job.onProgress).addStage(WRITE_SHARE),
   });

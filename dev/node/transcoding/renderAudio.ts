@@ -7,6 +7,7 @@ import { SAMPLE_RATE_HZ, type PcmChunk } from '@/lib/audio/types';
 import { FRAMES_PER_MS, convertMsToFrames } from '@/lib/audio/units';
 import { throwIfCancelled } from '@/lib/export/cancellation';
 import type { AudioPlan, TranscodePlan } from '@/lib/export/types';
+import { clamp } from '@/utils/math';
 
 import { createFfmpegAudioDecoder } from '../ffmpegAudioDecoder';
 import { runFfmpeg, type Workspace } from './runFfmpeg';
@@ -16,7 +17,12 @@ const CHANNEL_COUNT = 2;
 const FRAME_BYTES = CHANNEL_COUNT * Float32Array.BYTES_PER_ELEMENT;
 const BLOCK_FRAME_COUNT = SAMPLE_RATE_HZ;
 const PCM_FORMAT_ARGS = ['-f', 'f32le', '-ar', `${SAMPLE_RATE_HZ}`, '-ch_layout', 'stereo'];
+/** One `atempo` filter refuses a lower tempo, and skips samples at a higher one. */
 const MIN_TEMPO = 0.5;
+const MAX_TEMPO = 2;
+/** `atempo` outputs early: by a constant, and when it slows down, by the stretch of half its window. */
+const TEMPO_LEAD_MS = 8;
+const TEMPO_HALF_WINDOW_MS = 21;
 
 type AudioJob = TranscodePlan & { audio: AudioPlan };
 
@@ -35,9 +41,7 @@ export async function renderAudio(
 
   await writeFile(keptPath, decodeSegments(plan, source, workspace.signal));
   if (plan.speed !== 1) {
-    const tempos = plan.speed < MIN_TEMPO ? [MIN_TEMPO, plan.speed / MIN_TEMPO] : [plan.speed];
-    // The padding pushes the last samples out of the filter. The surplus is never read.
-    const filters = ['apad=pad_dur=1', ...tempos.map((tempo) => `atempo=${tempo}`)].join(',');
+    const filters = createTempoFilters(plan.speed).join(',');
     await runFfmpeg(
       [...PCM_FORMAT_ARGS, '-i', keptPath, '-af', filters, ...PCM_FORMAT_ARGS, stretchedPath],
       workspace,
@@ -51,6 +55,14 @@ export async function renderAudio(
     await stretchedFile.close();
   }
   return [...PCM_FORMAT_ARGS, '-i', processedPath];
+}
+
+function createTempoFilters(speed: number): string[] {
+  const firstTempo = clamp(speed, MIN_TEMPO, MAX_TEMPO);
+  const tempos = firstTempo === speed ? [speed] : [firstTempo, speed / firstTempo];
+  const leadMs = TEMPO_LEAD_MS + TEMPO_HALF_WINDOW_MS * Math.max(1 / speed - 1, 0);
+  // The padding pushes the last samples out of the filters. The surplus is never read.
+  return ['apad=pad_dur=1', ...tempos.map((tempo) => `atempo=${tempo}`), `adelay=${leadMs}:all=1`];
 }
 
 /** Each segment has exactly its own length, with silence where the track has no samples. */

@@ -4,6 +4,8 @@ import { runProgram } from '../runProgram';
 
 /** Formats whose timestamps are the player's timeline, and in which a seek lands on a keyframe. */
 const INDEXED_FORMAT_PATTERN = /mp4|matroska/;
+/** HTC phones store the rotation in the track's name. Media3 applies it and ffmpeg does not. */
+const ROTATION_NAME_PATTERN = /^htc_video_rotA-(090|180|270)$/;
 
 export interface SourceFile {
   uri: string;
@@ -15,11 +17,13 @@ export interface SourceFile {
   originSeconds: number;
   /** ffmpeg's name for the YUV matrix, or undefined for an untagged video. */
   colorSpace: string | undefined;
+  /** Clockwise degrees that remain after ffmpeg's own automatic rotation. */
+  extraRotation: number;
 }
 
 export async function inspectSourceFile(uri: string): Promise<SourceFile> {
   const inputArgs = ['-protocol_whitelist', 'file', '-i', `file:${fileURLToPath(uri)}`];
-  const entries = 'format=format_name,start_time:stream=color_space';
+  const entries = 'format=format_name,start_time:stream=color_space:stream_tags=title';
   const json = await runProgram('ffprobe', [
     ...inputArgs,
     '-select_streams',
@@ -39,5 +43,6 @@ export async function inspectSourceFile(uri: string): Promise<SourceFile> {
     startSeconds,
     originSeconds: isIndexed ? 0 : startSeconds,
     colorSpace: streams[0]?.color_space,
+    extraRotation: Number(ROTATION_NAME_PATTERN.exec(streams[0]?.tags?.title ?? '')?.[1] ?? 0),
   };
 }

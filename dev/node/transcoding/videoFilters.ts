@@ -25,6 +25,7 @@ const TONE_MAPPING_FILTERS = [
 export function createVideoFilters(plan: TranscodePlan, source: SourceFile): string[] {
   return [
     ...createTimingFilters(plan, source),
+    ...Array<string>(source.extraRotation / 90).fill('transpose=clock'),
     ...createGeometryFilters(plan),
     ...createColorFilters(plan, source),
   ];

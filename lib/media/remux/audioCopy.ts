@@ -10,7 +10,7 @@ import {
 
 import { ExportError } from '@/lib/errors';
 
-import type { ByteSource, TrackReference } from '../types';
+import type { AudioTrackInfo, ByteSource } from '../types';
 import { readMedia, type MediaReader } from './input';
 import type { CopyInterval, TrackCopy } from './trackCopy';
 
@@ -32,28 +32,31 @@ interface CopyableAudio {
   firstPacket: EncodedPacket;
 }
 
-/** The tracks that have packets in a codec that the demuxer reads and MP4 can hold. */
-export function filterCopyableAudioTracks<Track extends TrackReference>(
+/** The tracks, out of all of the source's, that have packets which the demuxer reads and MP4 can hold. */
+export function filterCopyableAudioTracks(
   source: ByteSource,
-  tracks: Track[],
-): Promise<Track[]> {
+  sourceTracks: AudioTrackInfo[],
+): Promise<AudioTrackInfo[]> {
   return readMedia(source, 'random', async (reader) => {
-    const audios = await Promise.all(tracks.map((track) => findCopyableAudio(reader, track)));
-    return tracks.filter((_, index) => audios[index] !== null);
+    const audios = await Promise.all(
+      sourceTracks.map(({ index }) => findCopyableAudio(reader, sourceTracks, index)),
+    );
+    return sourceTracks.filter(({ index }) => audios[index] !== null);
   });
 }
 
 export async function addAudioCopy(
   output: Output,
   reader: MediaReader,
-  reference: TrackReference,
+  sourceTracks: AudioTrackInfo[],
+  trackIndex: number,
   { originTimestamp, startTimestamp, endTimestamp }: CopyInterval,
 ): Promise<TrackCopy> {
-  const audio = await findCopyableAudio(reader, reference);
+  const audio = await findCopyableAudio(reader, sourceTracks, trackIndex);
   if (!audio) {
     throw new ExportError(
       'unsupported_audio_codec',
-      `MP4 cannot hold a copy of trackId=${reference.trackId}`,
+      `MP4 cannot hold a copy of audio trackIndex=${trackIndex}`,
     );
   }
   const { track, codec, decoderConfig, sink } = audio;
@@ -86,11 +89,31 @@ export async function addAudioCopy(
   };
 }
 
+/**
+ * The demuxer exposes no container identifiers and omits some tracks, so indices can differ. Tracks are matched
+ * by their order within one codec, and only when none of that codec is missing.
+ */
+async function findInputTrack(
+  { input }: MediaReader,
+  sourceTracks: AudioTrackInfo[],
+  trackIndex: number,
+): Promise<InputAudioTrack | undefined> {
+  const { codec } = sourceTracks[trackIndex];
+  const sameCodecTracks = sourceTracks.filter((track) => track.codec === codec);
+  // The demuxer names PCM by its sample format, as in `pcm-s16`.
+  const inputTracks = await input.getAudioTracks({
+    filter: async (track) => (await track.getCodec())?.split('-')[0] === codec,
+  });
+  if (inputTracks.length !== sameCodecTracks.length) return undefined;
+  return inputTracks[sameCodecTracks.indexOf(sourceTracks[trackIndex])];
+}
+
 async function findCopyableAudio(
   reader: MediaReader,
-  reference: TrackReference,
+  sourceTracks: AudioTrackInfo[],
+  trackIndex: number,
 ): Promise<CopyableAudio | null> {
-  const track = (await reader.input.getAudioTracks()).find(({ id }) => id === reference.trackId);
+  const track = await findInputTrack(reader, sourceTracks, trackIndex);
   const codec = await track?.getCodec();
   if (!track || !codec || !new Mp4OutputFormat().getSupportedAudioCodecs().includes(codec)) return null;
   const sink = new EncodedPacketSink(track);

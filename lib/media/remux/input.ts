@@ -2,6 +2,8 @@ import {
   CustomSource,
   EncodedPacketSink,
   Input,
+  LogLevel,
+  Logging,
   MATROSKA,
   MP4,
   MPEG_TS,
@@ -16,6 +18,9 @@ import type { ByteSource } from '../types';
 
 /** Frame times are fractional and recipes hold whole milliseconds. */
 export const TIMESTAMP_TOLERANCE_MS = 1;
+
+// The demuxer warns about each subtitle track that it skips, and the remux never copies those.
+Logging.level = LogLevel.Errors;
 
 export interface MediaReader {
   input: Input;

@@ -10,7 +10,7 @@ import { throwIfCancelled } from '@/lib/export/cancellation';
 import { MediaError } from '@/lib/errors';
 import { clamp } from '@/utils/math';
 
-import type { ByteSource, TimeRange, TrackReference } from '../types';
+import type { ByteSource, MediaInfo, TimeRange } from '../types';
 import { addAudioCopy } from './audioCopy';
 import { TIMESTAMP_TOLERANCE_MS, readMedia, type MediaReader } from './input';
 import { findFirstKeyPacket, findKeyPacket, isAfterLastFrame } from './keyframes';
@@ -18,14 +18,20 @@ import type { CopyInterval, TrackCopy } from './trackCopy';
 import { addVideoCopy } from './videoCopy';
 
 const WRITE_SIZE_BYTES = 1024 * 1024;
+const MIN_FRAGMENT_SECONDS = 2;
 const YIELD_INTERVAL_MS = 12;
 
 export interface RemuxOptions {
+  mediaInfo: MediaInfo;
   /** Starts on a keyframe or at 0, and ends on a keyframe or at the end of the source. */
   range: TimeRange;
   /** They follow the video track in the output, in this order. */
-  audioTracks: TrackReference[];
-  captureTimeMs: number | null;
+  audioTrackIndices: number[];
+  /**
+   * A fragmented file is written in constant memory, but galleries show no duration for it and Media3 cannot
+   * seek in it. An ordinary file's index stays in memory until the end, and grows with the packet count.
+   */
+  isFragmented: boolean;
   signal: AbortSignal;
   /** From 0 to 1. */
   onProgress(progress: number): void;
@@ -33,17 +39,16 @@ export interface RemuxOptions {
 
 type WriteBytes = (bytes: Uint8Array, offsetBytes: number) => Promise<void>;
 
-/**
- * Copies packets into an MP4 without decoding them. The capture date is the only tag that is kept. The output
- * is not fragmented, because galleries show no duration for a fragmented file and Media3 cannot seek in it.
- */
+/** Copies packets into an MP4 without decoding them. The capture date is the only tag that is kept. */
 export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: RemuxOptions): Promise<void> {
   return readMedia(source, 'sequential', async (reader) => {
-    const output = createOutput(writeBytes, options.captureTimeMs);
+    const output = createOutput(writeBytes, options);
     const firstPacket = await findStartPacket(reader, options.range);
     const interval = await getCopyInterval(reader, firstPacket, options.range);
-    const copies = [await addVideoCopy(output, reader, firstPacket, interval)];
-    for (const track of options.audioTracks) copies.push(await addAudioCopy(output, reader, track, interval));
+    const copies = [await addVideoCopy(output, reader, options.mediaInfo.rotation, firstPacket, interval)];
+    for (const trackIndex of options.audioTrackIndices) {
+      copies.push(await addAudioCopy(output, reader, options.mediaInfo.audioTracks, trackIndex, interval));
+    }
 
     try {
       await output.start();
@@ -64,12 +69,16 @@ export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: 
   });
 }
 
-function createOutput(writeBytes: WriteBytes, captureTimeMs: number | null): Output {
+function createOutput(writeBytes: WriteBytes, { mediaInfo, isFragmented }: RemuxOptions): Output {
+  const { captureTimeMs } = mediaInfo;
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ data, position }) => writeBytes(data, position),
   });
   const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: false }),
+    format: new Mp4OutputFormat({
+      fastStart: isFragmented && 'fragmented',
+      minimumFragmentDuration: MIN_FRAGMENT_SECONDS,
+    }),
     target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_SIZE_BYTES }),
   });
   output.setMetadataTags({ creationTime: captureTimeMs === null ? null : new Date(captureTimeMs) });

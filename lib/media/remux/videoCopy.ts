@@ -2,6 +2,7 @@ import { EncodedPacket, EncodedVideoPacketSource, type Output } from 'mediabunny
 
 import { ExportError } from '@/lib/errors';
 
+import type { Rotation } from '../types';
 import type { MediaReader } from './input';
 import type { CopyInterval, TrackCopy } from './trackCopy';
 
@@ -10,6 +11,7 @@ const MAX_TIMESCALE_HZ = 90_000;
 export async function addVideoCopy(
   output: Output,
   { videoTrack, videoSink }: MediaReader,
+  rotation: Rotation,
   firstPacket: EncodedPacket,
   { originTimestamp, endTimestamp }: CopyInterval,
 ): Promise<TrackCopy> {
@@ -21,9 +23,11 @@ export async function addVideoCopy(
   }
 
   const packetSource = new EncodedVideoPacketSource(codec);
+  const flip = await videoTrack.getFlip();
   output.addVideoTrack(packetSource, {
-    rotation: await videoTrack.getRotation(),
-    flip: await videoTrack.getFlip(),
+    // The probe knows more ways to store a rotation than the demuxer does, but it does not report mirroring.
+    rotation: flip ? await videoTrack.getRotation() : rotation,
+    flip,
     // The muxer rounds timestamps to this rate. The source's own tick rate leaves them unchanged.
     frameRate: Math.min(await videoTrack.getTimeResolution(), MAX_TIMESCALE_HZ),
   });
