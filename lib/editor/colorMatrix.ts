@@ -21,7 +21,7 @@ const FILTER_STEPS: Record<Filter, ColorMatrix[]> = {
   vivid: [createSaturationMatrix(1.4), createContrastMatrix(1.1)],
   golden: [createSaturationMatrix(1.1), createLevelsMatrix([0.03, 0.01, -0.02], [1.1, 1.01, 0.82])],
   arctic: [createSaturationMatrix(0.82), createLevelsMatrix([-0.02, 0.01, 0.06], [0.93, 1.03, 1.1])],
-  cinema: [createSaturationMatrix(0.85), createLevelsMatrix([-0.1, -0.01, 0.04], [1.12, 1.01, 0.89])],
+  cinema: [createSaturationMatrix(0.85), createLevelsMatrix([-0.13, -0.01, 0.06], [1.1, 1.02, 0.94])],
   fade: [createSaturationMatrix(0.72), createLevelsMatrix([0.14, 0.13, 0.14], [0.97, 0.96, 0.92])],
   rose: [createSaturationMatrix(0.9), createLevelsMatrix([0.09, 0.02, 0.08], [1.06, 0.93, 0.97])],
   sepia: [createSaturationMatrix(0), createLevelsMatrix([0.1, 0.04, -0.02], [1.08, 0.98, 0.82])],

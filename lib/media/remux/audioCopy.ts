@@ -79,8 +79,11 @@ export async function addAudioCopy(
     isPastEnd: ({ timestamp, duration }) => timestamp + duration / 2 > endTimestamp,
     write({ data, type, timestamp, duration }) {
       if (timestamp < startTimestamp) return undefined;
-      previousTimestamp ??= timestamp;
-      previousTimestamp += roundToBlocks(Math.max(timestamp - previousTimestamp, 0), blockDuration);
+      const step = previousTimestamp === null ? Infinity : timestamp - previousTimestamp;
+      // Joined files repeat a timestamp at each join. MP4 would play both packets, and the sound would drift.
+      if (step < blockDuration / 2) return undefined;
+      previousTimestamp =
+        previousTimestamp === null ? timestamp : previousTimestamp + roundToBlocks(step, blockDuration);
       const outputTimestamp = previousTimestamp - originTimestamp;
       const outputDuration = roundToBlocks(duration, blockDuration);
       return packetSource.add(new EncodedPacket(data, type, outputTimestamp, outputDuration), metadata);

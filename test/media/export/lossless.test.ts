@@ -75,6 +75,20 @@ test('copies only the selected audio track, also after a track that the demuxer 
   expect(measureFrequencyHz(outputPath)).toBe(500);
 });
 
+test('drops the audio packets that repeat a timestamp, so that the sound does not drift', async () => {
+  const sourcePath = createFixture('joined.mkv', [
+    '-i',
+    mkvPath,
+    '-c',
+    'copy',
+    '-bsf:a',
+    'setts=ts=(N-floor(N/50))*1024/48',
+  ]);
+  const { outputPath } = await exportFile(sourcePath, { isLossless: true });
+
+  expect(readChecksums(sourcePath, 'a:0').length - readChecksums(outputPath, 'a:0').length).toBe(4);
+});
+
 test('starts cleanly on the keyframe of an open GOP', async () => {
   const sourcePath = createIndexedVideo('open.mkv', {
     args: ['-x264-params', 'open-gop=1:bframes=4:b-adapt=0:keyint=24'],
