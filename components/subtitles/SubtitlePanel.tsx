@@ -17,7 +17,7 @@ import { SubtitleStyleControls } from './SubtitleStyleControls';
 export function SubtitlePanel(): ReactNode {
   const colors = useColors();
   const { subtitles } = useStores();
-  const { choice, reader, track, encodings } = useSelector(subtitles.active$);
+  const { reader, track, encodings } = useSelector(subtitles.active$);
   const errorCode = useSelector(subtitles.errorCode$);
   const errorText = errorCode && getErrorText(errorCode);
 
@@ -43,7 +43,7 @@ export function SubtitlePanel(): ReactNode {
           {encodings && (
             <SubtitleEncodingPicker
               {...encodings}
-              onChange={(encoding) => void subtitles.select(choice, encoding)}
+              onChange={(encoding) => void subtitles.setEncoding(encoding)}
             />
           )}
         </View>

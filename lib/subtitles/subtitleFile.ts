@@ -8,6 +8,8 @@ import { parseTimedText } from './timedText';
 import type { Cue } from './types';
 
 export const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
+/** Null padding, terminal colour codes and DOS end-of-file marks, which a font would draw as boxes. */
+const CONTROL_CODES = /\x1b\[[\d;]{0,16}m|[\0-\x08\x0e-\x1f]/g;
 
 export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array> {
   if (source.sizeBytes > MAX_SUBTITLE_FILE_BYTES) {
@@ -21,7 +23,7 @@ export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array>
 
 /** Parses SRT, WebVTT, ASS or SSA, chosen by the content and not by the file's extension. */
 export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detectEncoding(bytes)): Cue[] {
-  const text = decodeText(bytes, encoding);
+  const text = decodeText(bytes, encoding).replace(CONTROL_CODES, '');
   const cues = selectCues(isAssText(text) ? parseAss(text).cues : parseTimedText(text), ALL_TIME);
   if (cues.length === 0) {
     throw new SubtitleError(

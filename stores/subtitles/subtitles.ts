@@ -2,9 +2,14 @@ import { batch, opaqueObject } from '@legendapp/state';
 
 import { type ErrorCode, getErrorCode } from '@/lib/errors';
 import { getErrorText } from '@/lib/errorText';
-import { chooseInitialSubtitles, type SubtitleChoice, type SubtitleFile } from '@/lib/subtitles/choice';
+import {
+  chooseInitialSubtitles,
+  getChoiceKey,
+  type SubtitleChoice,
+  type SubtitleFile,
+} from '@/lib/subtitles/choice';
 import { MAX_DELAY_MS } from '@/lib/subtitles/display';
-import type { Encoding } from '@/lib/subtitles/encodings';
+import { type Encoding, ENCODING_NAMES } from '@/lib/subtitles/encodings';
 import type { Cue } from '@/lib/subtitles/types';
 import type { Services } from '@/services';
 import type { AudioTracksStore } from '@/stores/audio/audioTracks';
@@ -28,8 +33,9 @@ export interface SubtitlesStore {
   /** A positive delay shows cues later. */
   delayMs$: ReadonlyState<number>;
   visibleCues$: ReadonlyState<readonly Cue[]>;
-  /** `encoding` overrides the detected encoding of a file. */
-  select(choice: SubtitleChoice, encoding?: Encoding): Promise<void>;
+  select(choice: SubtitleChoice): Promise<void>;
+  /** Reads the active file again, in `encoding` or else in the detected one. */
+  setEncoding(encoding?: Encoding): Promise<void>;
   pickFile(): Promise<void>;
   setDelayMs(delayMs: number): void;
 }
@@ -125,7 +131,7 @@ export function createSubtitlesStore(
     if (result === 'failed') announceError(errorCode$.peek() ?? 'subtitle_unreadable');
   }
 
-  async function select(choice: SubtitleChoice, encoding?: Encoding): Promise<void> {
+  async function selectAndRemember(choice: SubtitleChoice, encoding?: Encoding): Promise<void> {
     const loadedVideo = playback.loadedVideo$.peek();
     if (!loadedVideo || (await applyChoice(loadedVideo, choice, encoding)) !== 'applied') return;
     memory.updateRecord(loadedVideo.video.id, { choice, encoding });
@@ -135,13 +141,21 @@ export function createSubtitlesStore(
     else if (memory.getLastLanguage() === 'off') memory.setLastLanguage(null);
   }
 
+  async function setEncoding(encoding?: Encoding): Promise<void> {
+    await selectAndRemember(active$.peek().choice, encoding);
+    if (!encoding || errorCode$.peek() !== 'subtitle_without_cues') return;
+    // The file is fine, and the panel's notice is out of view from the long list of encodings.
+    errorCode$.set(null);
+    notifications.show(`This file isn't in ${ENCODING_NAMES[encoding]}.`);
+  }
+
   async function importPickedFile(loadedVideo: LoadedVideo): Promise<void> {
     const entry = await fileSystem.pickFile();
     if (!entry) return;
     await subtitleFiles.importFile(loadedVideo.video, entry);
     await refreshFiles(loadedVideo);
     const choice = { kind: 'picked', name: entry.name } as const;
-    if (isLoaded(loadedVideo)) await select(choice);
+    if (isLoaded(loadedVideo)) await selectAndRemember(choice);
     else memory.updateRecord(loadedVideo.video.id, { choice, encoding: undefined });
   }
 
@@ -168,7 +182,13 @@ export function createSubtitlesStore(
     files$,
     delayMs$,
     visibleCues$: feed.visibleCues$,
-    select,
+    setEncoding,
+
+    select(choice) {
+      const active = active$.peek();
+      const isActive = getChoiceKey(choice) === getChoiceKey(active.choice);
+      return selectAndRemember(choice, isActive ? active.encodings?.chosen : undefined);
+    },
 
     async pickFile() {
       const loadedVideo = playback.loadedVideo$.peek();

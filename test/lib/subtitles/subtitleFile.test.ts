@@ -47,6 +47,7 @@ describe('SRT as people save it', () => {
     ['no spaces at the arrow', SRT.replaceAll(' --> ', '-->')],
     ['coordinates', SRT.replace('02,500', '02,500 X1:10 X2:20')],
     ['unordered cues', SRT.split('\n\n').reverse().join('\n\n')],
+    ['control codes', `${SRT.replace('Café', '\x1b[32mCafé\0')}\x1a`],
     ['a title', `Subtitles by a friend\n\n${SRT}`],
   ])('gives the same cues with %s', async (_, content) => {
     expect(await readCues(content)).toEqual(CUES);

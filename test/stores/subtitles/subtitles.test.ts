@@ -187,6 +187,16 @@ describe('files', () => {
     ]);
   });
 
+  test('keeps the cues and says so when the chosen encoding yields none', async () => {
+    const { subtitles, stores, pickFile, getVisibleTexts } = await openFilm();
+    await pickFile(createSrt('Hello'));
+
+    await subtitles.setEncoding('utf-16le');
+
+    expect(await getVisibleTexts()).toEqual(['Hello']);
+    expect(stores.notifications.current$.peek()?.text).toBe("This file isn't in Unicode (UTF-16 LE).");
+  });
+
   test('keeps one copy when a second file is picked', async () => {
     const { services, pickFile, getVisibleTexts } = await openFilm();
     await pickFile(createSrt('Old'));
@@ -202,7 +212,7 @@ describe('memory', () => {
   test('restores a picked file and its encoding after the original is gone', async () => {
     const context = await openFilm();
     await context.pickFile(new Uint8Array(Buffer.from(createSrt('\xe1\xe2'), 'latin1')));
-    await context.subtitles.select({ kind: 'picked', name: 'Mine.srt' }, 'windows-1253');
+    await context.subtitles.setEncoding('windows-1253');
     context.services.fileSystem.files.delete(PICKED_URI);
 
     const { getVisibleTexts } = await relaunch(context);
