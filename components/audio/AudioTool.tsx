@@ -10,7 +10,7 @@ import { formatEqualizer, formatFade } from '@/lib/audio/labels';
 import { getFadeDurations } from '@/lib/audio/parameters';
 import type { Recipe } from '@/lib/editor/recipe';
 import { formatAudioTrack } from '@/lib/media/labels';
-import type { EditorCore } from '@/stores/editor/types';
+import type { EditorStore } from '@/stores/editor/editor';
 
 import { ChoiceButton } from './ChoiceButton';
 import { EditorEqualizerSheet } from './EditorEqualizerSheet';
@@ -31,7 +31,7 @@ function findNoticeText(recipe: Recipe, isTrackDecodable: boolean): string | nul
   return `Fading is shortened to ${shortenedFades.join(' and ')} to fit the clip.`;
 }
 
-export function AudioTool({ editor }: { editor: EditorCore }): ReactNode {
+export function AudioTool({ editor }: { editor: EditorStore }): ReactNode {
   const colors = useColors();
   const recipe = useSelector(editor.recipe$);
   const [openSheet, setOpenSheet] = useState<'equalizer' | 'track' | null>(null);

@@ -1,16 +1,17 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStores } from '@/contexts/StoresContext';
 import { DEFAULT_EQUALIZER, FLAT_GAINS } from '@/lib/audio/equalizerSettings';
-import type { EditorCore } from '@/stores/editor/types';
+import type { EditorStore } from '@/stores/editor/editor';
 
 import { Equalizer } from './Equalizer';
 import { EqualizerSwitch } from './EqualizerSwitch';
 
 interface EditorEqualizerSheetProps {
-  editor: EditorCore;
+  editor: EditorStore;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -19,6 +20,7 @@ export function EditorEqualizerSheet({ editor, isOpen, onClose }: EditorEqualize
   const { audio } = useStores();
   const settings = useSelector(() => editor.recipe$.get().eq ?? DEFAULT_EQUALIZER);
   const customGains = useSelector(() => audio.editorAudio$.get()?.customGains$.get() ?? FLAT_GAINS);
+  const isPlaying = useSelector(editor.preview.isPlaying$);
 
   return (
     <Sheet
@@ -27,7 +29,17 @@ export function EditorEqualizerSheet({ editor, isOpen, onClose }: EditorEqualize
       onClose={onClose}
       isDimmed={false}
       hasVerticalGestures
-      headerEnd={<EqualizerSwitch settings={settings} onChange={(eq) => editor.applyChange({ eq })} />}
+      headerEnd={
+        <>
+          {/* The sheet covers the editor's own play button. */}
+          <IconButton
+            icon={isPlaying ? 'pause' : 'play'}
+            label={isPlaying ? 'Pause preview' : 'Play preview'}
+            onPress={editor.preview.togglePlayback}
+          />
+          <EqualizerSwitch settings={settings} onChange={(eq) => editor.applyChange({ eq })} />
+        </>
+      }
     >
       <Equalizer
         settings={settings}

@@ -7,7 +7,7 @@ import type { AudioDecoder, PcmChunk, PcmStream } from './types';
 import { convertMsToFrames, FRAMES_PER_MS } from './units';
 
 /** Each block of a reversed stream opens a decoder, so one block serves several reads. */
-const READS_PER_REVERSED_BLOCK = 4;
+const READS_PER_REVERSED_BLOCK = 10;
 
 export interface ProgramStream {
   /** One call at a time, each with the same `frameCount`. Always returns `frameCount` frames, which are silent outside the program. */

@@ -120,17 +120,17 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     );
   }
 
-  function synchronize(): void {
-    if (state !== 'playing' && state !== 'resuming') return;
+  function followPlayer(): void {
     const speed = player.getSpeed();
     const programTimeMs = getProgramTimeMs(program, player.getPositionMs());
     const reading = { programTimeMs, speed, graphTimeMs: graph.getTimeMs(), latencyMs: graph.getLatencyMs() };
+    // Also while paused, so that playback starts without waiting for the decoder.
     buffer.fill(
       program.source,
       convertMsToFrames(programTimeMs - program.delayMs),
       convertMsToFrames(LOOKAHEAD_MS * speed),
     );
-    if (state === 'resuming') return;
+    if (state !== 'playing') return;
 
     const pictureOriginMs = clock.update(reading);
     if (pictureOriginMs === null) return stopPlayout();
@@ -140,6 +140,14 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     const chunks = buffer.getChunks(playout.endFrame);
     for (const chunk of chunks) playout.queue.enqueue(chunk);
     playout.endFrame += countFrames(chunks);
+  }
+
+  function synchronize(): void {
+    try {
+      if (state !== 'closed') followPlayer();
+    } catch (error) {
+      handleError(error);
+    }
   }
 
   /** A player reports a seek's target while it is still buffering, so sound waits for the position to move. */
@@ -190,7 +198,8 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     player.addListener('ended', pause),
     player.addListener('playingChange', ({ isPlaying }) => (isPlaying ? void resume() : pause())),
   ];
-  if (player.isPlaying()) void resume();
+  // Deferred, so that no callback runs before the caller holds the controller.
+  void Promise.resolve().then(() => (player.isPlaying() ? resume() : synchronize()));
 
   return {
     close,
@@ -200,6 +209,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
       const isSameSource = isDeepEqual(nextProgram.source, program.source);
       program = isSameSource ? { ...nextProgram, source: program.source } : nextProgram;
       if (!isSameSource) waitForProgress();
+      else if (state === 'paused') synchronize();
     },
   };
 }

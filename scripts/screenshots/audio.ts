@@ -1,22 +1,17 @@
 import type { Page } from 'playwright-core';
 
+import { pressControl, TRANSITION_MS } from '@/dev/browser/pressControl';
 import type { CaptureOptions, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
 const DARK: CaptureOptions = { isAlwaysDark: true };
 const ALL_ORIENTATIONS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
+const EXPORT_TIMEOUT_MS = 180_000;
 const TWO_TRACK_FILM = 'Movies/The Lighthouse Keeper.mkv';
-
-async function pressControl(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
-): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).last().click();
-}
 
 /** Drags from the centre of a slider or a knob. */
 async function dragSlider(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
   const slider = page.getByRole('slider', { name, exact: true });
+  await page.waitForTimeout(TRANSITION_MS);
   await slider.hover();
   const box = await slider.boundingBox();
   if (!box) throw new Error(`The slider with name=${name} has no bounding box`);
@@ -50,13 +45,25 @@ export const flows: ScreenshotFlow[] = [
   },
   {
     name: 'panel',
-    scenario: { openWith: TWO_TRACK_FILM, audioDecoder: 'failing' },
+    scenario: { openWith: TWO_TRACK_FILM },
     async run({ page, capture }) {
       await pressControl(page, 'Pause');
       await pressControl(page, 'Audio');
       await pressControl(page, 'Increase audio delay');
       await dragSlider(page, 'Boost', 20, 0);
       await capture('delay-and-boost', ALL_ORIENTATIONS);
+    },
+  },
+  {
+    name: 'failure',
+    scenario: { openWith: TWO_TRACK_FILM, audioDecoder: 'failing' },
+    async run({ page, capture }) {
+      await pressControl(page, 'Pause');
+      await pressControl(page, 'Playback menu');
+      await pressControl(page, /^Equalizer/);
+      await pressControl(page, 'Voice', 'radio');
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
+      await capture('equalizer-failed', ALL_ORIENTATIONS);
     },
   },
   {
@@ -86,6 +93,21 @@ export const flows: ScreenshotFlow[] = [
       await capture('tool-two-tracks', DARK);
       await pressControl(page, /^Track/);
       await capture('tool-track-sheet', DARK);
+    },
+  },
+  {
+    name: 'no-sound',
+    scenario: { openWith: 'Downloads/Rocket launch replay.ts' },
+    async run({ page, capture }) {
+      // A muted export has no audio track.
+      await openAudioTool(page);
+      await pressControl(page, 'Mute', 'switch');
+      await pressControl(page, 'Export');
+      await pressControl(page, 'Export');
+      await page.getByText('Saved to your Offcut album.').waitFor({ timeout: EXPORT_TIMEOUT_MS });
+      await pressControl(page, 'Play');
+      await openAudioTool(page);
+      await capture('tool-no-sound', DARK);
     },
   },
 ];

@@ -68,10 +68,10 @@ export function createAudioRouter(
       onStart: () => setMode('processed'),
       onError: fallBackToDirect,
     });
-    controller.setProgram(program);
     controller.setParameters(createAudioParameters(route.settings), route.outputGain);
     // During playback the player stays audible until processed sound is ready, so the switch leaves no gap.
     setMode(player.isPlaying() ? mode$.peek() : 'processed');
+    controller.setProgram(program);
   }
 
   function applyRoute(): void {

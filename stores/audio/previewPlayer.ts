@@ -50,7 +50,8 @@ export function createPreviewPlayer(
       if (!isReversed()) return player.getPositionMs();
       const recipe = recipe$.peek();
       const stepOutputMs = mapSourceToOutputMs(recipe, preview.positionMs$.peek());
-      return mapOutputToSourceMs(recipe, stepOutputMs + clock.getTimeMs() - lastStepTimeMs);
+      const elapsedMs = preview.isPlaying$.peek() ? clock.getTimeMs() - lastStepTimeMs : 0;
+      return mapOutputToSourceMs(recipe, stepOutputMs + elapsedMs);
     },
     close() {
       for (const unsubscribe of subscriptions) unsubscribe();

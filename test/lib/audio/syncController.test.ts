@@ -142,6 +142,15 @@ test('pausing suspends the graph', async () => {
   expect(state.graphState).toBe('suspended');
 });
 
+test('decodes ahead while paused, with the graph suspended', async () => {
+  const { state, seekTo, advance } = createSyncSimulation();
+
+  seekTo(60_000);
+  await advance(100);
+
+  expect(state).toMatchObject({ decodedEndMs: 63_400, graphState: 'suspended', queueCount: 0 });
+});
+
 test('resuming reuses the decoded audio', async () => {
   const { state, pause, play, advance, getErrorMs } = await startPlayback();
   pause();
