@@ -137,7 +137,9 @@ export function createPreview(
       if (isPlayingForwards()) followSegments(positionMs);
     }),
     player.addListener('ended', () => {
-      if (!isReversed) skipTo('end');
+      if (isReversed) return;
+      pause();
+      positionMs$.set(getLastFrameMs(durationMs));
     }),
     player.addListener('playingChange', () => {
       if (isPlayingForwards() && !player.isPlaying()) pause();

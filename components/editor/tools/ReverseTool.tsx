@@ -22,7 +22,7 @@ export function ReverseTool({ editor }: { editor: EditorStore }): ReactNode {
         onChange={(reverse) => editor.applyChange({ reverse })}
         style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}
       />
-      <ToolHint text="The preview steps backwards without sound. The export is smooth and has sound." />
+      <ToolHint text="The preview moves in steps. The export is smooth." />
     </>
   );
 }

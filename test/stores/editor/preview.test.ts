@@ -50,6 +50,15 @@ test('pauses on the last kept frame', async () => {
   expect([Math.floor(player.getPositionMs()), player.isPlaying()]).toEqual([2_966, false]);
 });
 
+test('moves the playhead to the last frame when the player ends first', async () => {
+  const { editor, player } = await createTestEditor();
+  editor.preview.togglePlayback();
+
+  player.emit('ended', undefined);
+
+  expect([editor.preview.positionMs$.peek(), editor.preview.isPlaying$.peek()]).toEqual([59_966, false]);
+});
+
 test('plays again from the start after the end', async () => {
   const { editor, player } = await createTestEditor({ recipe: { trimStartMs: 1_000 } });
   editor.preview.skipTo('end');
