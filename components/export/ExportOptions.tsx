@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -53,7 +53,7 @@ export function ExportOptions({
   }
 
   return (
-    <>
+    <View style={styles.options}>
       <SizeComparison mediaInfo={mediaInfo} estimate={estimate} />
       {estimate.estimatedBytes > mediaInfo.sizeBytes && (
         <Notice tone="warning" text="The new file will be larger than the original." />
@@ -77,16 +77,15 @@ export function ExportOptions({
         label="Export"
         isDisabled={problem !== null || (hasTargetSize && !isTypedSizeValid)}
         onPress={onExport}
-        style={styles.button}
       />
       <Text variant="detail" color="textMuted" style={styles.footnote}>
         Saves to your Offcut album. The original stays as it is.
       </Text>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { marginVertical: spacing.xs },
+  options: { gap: spacing.md },
   footnote: { textAlign: 'center' },
 });

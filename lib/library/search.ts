@@ -7,43 +7,24 @@ export interface TextPart {
 
 export type Search<Item> = (query: string) => Item[];
 
-/** Items with the folded text of each at the same index. */
-interface Candidates<Item> {
-  items: Item[];
-  keys: string[];
-}
-
 function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
-function filterByTerm<Item>({ items, keys }: Candidates<Item>, term: string): Candidates<Item> {
-  const matchedItems: Item[] = [];
-  const matchedKeys: string[] = [];
-  for (let index = 0; index < keys.length; index += 1) {
-    if (!keys[index].includes(term)) continue;
-    matchedItems.push(items[index]);
-    matchedKeys.push(keys[index]);
-  }
-  return { items: matchedItems, keys: matchedKeys };
-}
-
 /** Returns a function that finds, in order, the items whose text holds every word of a query. */
 export function createSearch<Item>(items: Item[], getText: (item: Item) => string): Search<Item> {
-  const allCandidates = { items, keys: transformTexts(items.map(getText), foldText) };
-  let lastTerms: string[] = [];
-  let lastMatches = allCandidates;
-
+  const keys = transformTexts(items.map(getText), foldText);
   return (query) => {
-    const terms = splitQuery(query);
-    if (terms.length === 0) return [];
-
-    // Typing usually extends the query, and then only the previous matches can still match.
-    const isNarrower = lastTerms.every((term, index) => terms[index]?.includes(term));
-    const newTerms = isNarrower ? terms.filter((term) => !lastTerms.includes(term)) : terms;
-    lastMatches = newTerms.reduce(filterByTerm, isNarrower ? lastMatches : allCandidates);
-    lastTerms = terms;
-    return lastMatches.items;
+    // The longest word excludes the most items, so few of them reach the check of the other words.
+    const [longestTerm, ...otherTerms] = splitQuery(query).sort(
+      (first, second) => second.length - first.length,
+    );
+    if (longestTerm === undefined) return [];
+    const hasOtherTerms = (key: string): boolean => otherTerms.every((term) => key.includes(term));
+    return items.filter(
+      (_, index) =>
+        keys[index].includes(longestTerm) && (otherTerms.length === 0 || hasOtherTerms(keys[index])),
+    );
   };
 }
 

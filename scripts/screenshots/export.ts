@@ -69,9 +69,9 @@ export const flows: ScreenshotFlow[] = [
       await pressButton(page, 'Delete project');
       await capture('delete-project');
 
-      await relaunch({ videoCount: 0 });
+      await relaunch({ permissionStatus: 'partial' });
       await pressButton(page, 'Projects');
-      await capture('projects-missing');
+      await capture('projects-no-access');
     },
   },
 ];

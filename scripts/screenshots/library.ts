@@ -39,6 +39,7 @@ export const flows: ScreenshotFlow[] = [
       await pressButton(page, 'More for Canyon road at sunrise');
       await capture('actions');
       await pressButton(page, 'Favorite');
+      await selectTab(page, 'All videos');
       await capture('all-videos', { screens: ['portrait', 'small', 'tablet'] });
       await selectTab(page, 'Folders');
       await capture('folders');
@@ -68,7 +69,7 @@ export const flows: ScreenshotFlow[] = [
   },
   {
     name: 'states',
-    scenario: { names: 'long', platform: 'ios' },
+    scenario: { names: 'long', os: 'ios' },
     async run({ page, capture, relaunch }) {
       await capture('folders-long-names');
       await selectTab(page, 'All videos');
