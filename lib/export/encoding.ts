@@ -78,20 +78,11 @@ function selectPresetEncoding(recipe: Recipe, mediaInfo: MediaInfo): Encoding {
   const estimatedBytes = getSizeBytes(videoBitrateBps + audioBitrateBps, getOutputDurationMs(recipe));
 
   const isLimitedToSource = recipe.resolution === 'original' && recipe.quality === 'high';
-  const maxBytes = getSourceLimitBytes(recipe, mediaInfo);
-  if (isLimitedToSource && estimatedBytes > maxBytes) {
-    return { ...size, ...allocateBitrates(recipe, mediaInfo, maxBytes), estimatedBytes: maxBytes };
+  if (isLimitedToSource && estimatedBytes > mediaInfo.sizeBytes) {
+    const bitrates = allocateBitrates(recipe, mediaInfo, mediaInfo.sizeBytes);
+    return { ...size, ...bitrates, estimatedBytes: mediaInfo.sizeBytes };
   }
   return { ...size, videoBitrateBps, audioBitrateBps, estimatedBytes };
-}
-
-/**
- * The source's size for the whole video, and less for a part of it. A short part gets up to twice its share,
- * because encoding again costs bits and it may be a busy scene.
- */
-function getSourceLimitBytes(recipe: Recipe, { sizeBytes, durationMs }: MediaInfo): number {
-  const share = Math.min(getOutputDurationMs(recipe) / Math.max(Math.round(durationMs), 1), 1);
-  return Math.round(sizeBytes * share * (2 - share));
 }
 
 function selectFitEncoding(recipe: Recipe, mediaInfo: MediaInfo, targetSizeBytes: number): Encoding {
