@@ -1,6 +1,6 @@
 import { type AssScript, DEFAULT_SCRIPT_HEIGHT, isTopAlignment, parseAssText } from './assText';
-import { createCue, parseTimestampMs, splitLines } from './cues';
-import type { Cue, CueContent } from './types';
+import { parseTimestampMs, splitLines } from './cues';
+import type { CueContent, UnparsedCue } from './types';
 
 const DEFAULT_EVENT_FIELDS = 'layer,start,end,style,name,marginl,marginr,marginv,effect,text'.split(',');
 /** A Matroska block has the times outside its text. */
@@ -26,11 +26,16 @@ function addStyle(script: AssScript, getField: Fields, isLegacy: boolean): void 
   });
 }
 
-function parseEvent(getField: Fields, script: AssScript): Cue | undefined {
+function parseEventText(getField: Fields, script: AssScript): CueContent {
+  return parseAssText(getField('text'), getField('style'), script);
+}
+
+function parseEvent(line: string, fieldNames: readonly string[], script: AssScript): UnparsedCue | undefined {
+  const getField = parseFields(line, fieldNames);
   const startMs = parseTimestampMs(getField('start'));
   const endMs = parseTimestampMs(getField('end'));
   if (startMs === undefined || endMs === undefined) return undefined;
-  return createCue({ startMs, endMs }, parseAssText(getField('text'), getField('style'), script));
+  return { startMs, endMs, parseContent: () => parseEventText(parseFields(line, fieldNames), script) };
 }
 
 export function isAssText(text: string): boolean {
@@ -38,9 +43,9 @@ export function isAssText(text: string): boolean {
 }
 
 /** Parses an ASS or SSA file, or the header that Matroska stores for such a track. */
-export function parseAss(text: string): { script: AssScript; cues: (Cue | undefined)[] } {
+export function parseAss(text: string): { script: AssScript; cues: UnparsedCue[] } {
   const script: AssScript = { stylesByName: new Map(), height: DEFAULT_SCRIPT_HEIGHT };
-  const events: { line: string; fieldNames: string[] }[] = [];
+  const cues: (UnparsedCue | undefined)[] = [];
   let styleFields: string[] = [];
   let eventFields = DEFAULT_EVENT_FIELDS;
   let isLegacy = false;
@@ -49,7 +54,7 @@ export function parseAss(text: string): { script: AssScript; cues: (Cue | undefi
     const colonIndex = line.indexOf(':');
     const key = (colonIndex < 0 ? line : line.slice(0, colonIndex)).trim().toLowerCase();
     const value = line.slice(colonIndex + 1);
-    if (key === 'dialogue') events.push({ line: value, fieldNames: eventFields });
+    if (key === 'dialogue') cues.push(parseEvent(value, eventFields, script));
     else if (key === 'style') addStyle(script, parseFields(value, styleFields), isLegacy);
     else if (key === 'playresy') script.height = Number(value) || DEFAULT_SCRIPT_HEIGHT;
     else if (key === '[v4 styles]') isLegacy = true;
@@ -62,14 +67,9 @@ export function parseAss(text: string): { script: AssScript; cues: (Cue | undefi
       else styleFields = fieldNames;
     }
   }
-  // Styles may follow the events that use them.
-  return {
-    script,
-    cues: events.map(({ line, fieldNames }) => parseEvent(parseFields(line, fieldNames), script)),
-  };
+  return { script, cues: cues.filter((cue) => cue !== undefined) };
 }
 
 export function parseAssBlock(block: string, script: AssScript): CueContent {
-  const getField = parseFields(block, BLOCK_FIELDS);
-  return parseAssText(getField('text'), getField('style'), script);
+  return parseEventText(parseFields(block, BLOCK_FIELDS), script);
 }

@@ -28,8 +28,9 @@ export async function readSubtitleCues(
   trackIndex = 0,
 ): Promise<(TimeRange & { text: string })[]> {
   const isVideo = (await detectContainerFamily(source)) !== undefined;
-  const cues = isVideo
-    ? await (await openEmbeddedCues(source, trackIndex)).readCues(ALL_TIME)
+  const reader = isVideo
+    ? await openEmbeddedCues(source, trackIndex)
     : getRequiredTrack([parseSubtitleFile(await readSubtitleBytes(source))], trackIndex);
+  const cues = await reader.readCues(ALL_TIME);
   return cues.map((cue) => ({ startMs: cue.startMs, endMs: cue.endMs, text: getCueText(cue) }));
 }

@@ -2,10 +2,10 @@ import { SubtitleError } from '@/lib/errors';
 import type { ByteSource } from '@/lib/media/types';
 
 import { isAssText, parseAss } from './ass';
-import { ALL_TIME, selectCues } from './cues';
+import { createCue, isOverlapping, selectCues } from './cues';
 import { decodeText, detectEncoding, type Encoding } from './encodings';
 import { parseTimedText } from './timedText';
-import type { Cue } from './types';
+import type { CueReader } from './types';
 
 export const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
 /** Null padding, terminal colour codes and DOS end-of-file marks, which a font would draw as boxes. */
@@ -22,14 +22,22 @@ export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array>
 }
 
 /** Parses SRT, WebVTT, ASS or SSA, chosen by the content and not by the file's extension. */
-export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detectEncoding(bytes)): Cue[] {
+export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detectEncoding(bytes)): CueReader {
   const text = decodeText(bytes, encoding).replace(CONTROL_CODES, '');
-  const cues = selectCues(isAssText(text) ? parseAss(text).cues : parseTimedText(text), ALL_TIME);
-  if (cues.length === 0) {
+  const cues = isAssText(text) ? parseAss(text).cues : parseTimedText(text);
+  if (!cues.some((cue) => createCue(cue, cue.parseContent()))) {
     throw new SubtitleError(
       'subtitle_without_cues',
       `File of sizeBytes=${bytes.length} has no SRT, WebVTT or ASS cues in encoding=${encoding}`,
     );
   }
-  return cues;
+  return {
+    async readCues(range) {
+      const overlappingCues = cues.filter((cue) => isOverlapping(cue, range));
+      return selectCues(
+        overlappingCues.map((cue) => createCue(cue, cue.parseContent())),
+        range,
+      );
+    },
+  };
 }

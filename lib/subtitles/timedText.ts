@@ -1,8 +1,8 @@
 import type { TimeRange } from '@/lib/media/types';
 
-import { createCue, parseTimestampMs, splitLines } from './cues';
+import { parseTimestampMs, splitLines } from './cues';
 import { parseMarkup } from './markup';
-import type { Cue } from './types';
+import type { UnparsedCue } from './types';
 
 const TIMING_PATTERN =
   /^(-?\d[\d:,. ]{2,24}?)\s{0,40}(?:[-–—][-–— ]{0,3}>|→)\s{0,40}(-?\d(?:[\d:,.]|(?<=[:,]) ){2,24})(?:\s(.*))?$/;
@@ -13,7 +13,7 @@ const COUNTER_PATTERN = /^\d{1,9}$/;
 const WEBVTT_HEADER_PATTERN = /^\s*WEBVTT/;
 const WEBVTT_COMMENT_PATTERN = /^NOTE(\s|$)/;
 
-interface RawCue {
+interface CueBlock {
   range: TimeRange;
   settings: string;
   lines: string[];
@@ -23,7 +23,7 @@ function isTimingLine(line = ''): boolean {
   return TIMING_PATTERN.test(line) || DAMAGED_TIMING_PATTERN.test(line);
 }
 
-function parseTimingLine(line: string): RawCue | undefined {
+function parseTimingLine(line: string): CueBlock | undefined {
   const match = TIMING_PATTERN.exec(line);
   const startMs = match ? parseTimestampMs(match[1]) : undefined;
   const endMs = match ? parseTimestampMs(match[2]) : undefined;
@@ -34,7 +34,7 @@ function parseTimingLine(line: string): RawCue | undefined {
 interface LineContext {
   followsBlankLine: boolean;
   precedesTiming: boolean;
-  /** The open cue already has text. */
+  /** The open block already has text. */
   hasText: boolean;
 }
 
@@ -56,31 +56,34 @@ function isWebVttMetadata(line: string, { followsBlankLine, precedesTiming, hasT
  * Parses SRT and WebVTT. Only a timing line starts a cue, so numbers and blank lines may be missing, and the text
  * under a damaged timing line is dropped instead of joining the cue before it.
  */
-export function parseTimedText(text: string): (Cue | undefined)[] {
+export function parseTimedText(text: string): UnparsedCue[] {
   const isWebVtt = WEBVTT_HEADER_PATTERN.test(text);
   const lines = splitLines(text);
   const timingFlags = lines.map(isTimingLine);
-  const rawCues: RawCue[] = [];
-  let openCue: RawCue | undefined;
+  const blocks: CueBlock[] = [];
+  let openBlock: CueBlock | undefined;
   let previousCounter = NaN;
 
   lines.forEach((line, index) => {
     if (line === '') return;
     if (timingFlags[index]) {
-      openCue = parseTimingLine(line);
-      if (openCue) rawCues.push(openCue);
+      openBlock = parseTimingLine(line);
+      if (openBlock) blocks.push(openBlock);
       return;
     }
     const context = {
       followsBlankLine: !lines[index - 1],
       precedesTiming: timingFlags[index + 1],
-      hasText: openCue?.lines.length !== 0,
+      hasText: openBlock?.lines.length !== 0,
     };
     if (isCounter(line, context, previousCounter)) {
       previousCounter = Number(line);
-      openCue = undefined;
-    } else if (isWebVtt && isWebVttMetadata(line, context)) openCue = undefined;
-    else openCue?.lines.push(line);
+      openBlock = undefined;
+    } else if (isWebVtt && isWebVttMetadata(line, context)) openBlock = undefined;
+    else openBlock?.lines.push(line);
   });
-  return rawCues.map((cue) => createCue(cue.range, parseMarkup(cue.lines.join('\n'), cue.settings)));
+  return blocks.map(({ range, lines: cueLines, settings }) => ({
+    ...range,
+    parseContent: () => parseMarkup(cueLines.join('\n'), settings),
+  }));
 }

@@ -17,6 +17,11 @@ export interface CueContent {
 
 export interface Cue extends TimeRange, CueContent {}
 
+/** A cue of a subtitle file. Its text is parsed on demand, since that is most of the work in a large file. */
+export interface UnparsedCue extends TimeRange {
+  parseContent(): CueContent;
+}
+
 export interface CueReader {
   /** The cues that overlap `range`, in the order of their start. */
   readCues(range: TimeRange): Promise<Cue[]>;

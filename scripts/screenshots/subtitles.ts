@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 
+import { pressControl } from '@/dev/browser/pressControl';
 import type { CaptureOptions, FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
 const ALL_SCREENS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
-const TRANSITION_MS = 400;
 const STYLED_SRT = [
   '{\\an8}<b>North Harbour, 1962</b>',
   'The tide turns in <i>ten minutes</i>, and nobody on this side of the bay has a boat.',
@@ -11,15 +11,6 @@ const STYLED_SRT = [
 ]
   .map((text) => `00:00:00,000 --> 00:10:00,000\n${text}\n`)
   .join('\n');
-
-async function pressControl(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'tab' = 'button',
-): Promise<void> {
-  await page.waitForTimeout(TRANSITION_MS);
-  await page.getByRole(role, { name, exact: true }).last().click();
-}
 
 async function closeSheet(page: Page): Promise<void> {
   await page

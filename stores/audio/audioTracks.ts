@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { orderAudioTracks } from '@/lib/media/audioTrackOrder';
 import { formatAudioTrack, formatUndecodableAudio } from '@/lib/media/labels';
-import type { AudioTrackInfo } from '@/lib/media/types';
+import type { AudioTrackInfo, TrackReference } from '@/lib/media/types';
 import type { CoreStores } from '@/stores/coreStores';
 import type { LoadedVideo, PlaybackCore } from '@/stores/player/types';
 import { createState, type ReadonlyState } from '@/stores/state';
@@ -19,6 +19,13 @@ export interface AudioTracksStore {
   getLanguage(): string | undefined;
   /** Never rejects: a failure leaves the current track playing, and shows a notification. */
   selectTrack(track: AudioTrackInfo): Promise<void>;
+}
+
+/** Null for a track that this phone cannot decode. Only the player can judge a codec that the probe does not know. */
+function getPlayerTrack({ video, source }: LoadedVideo, track: AudioTrackInfo): TrackReference | null {
+  return (
+    source.audioTracks[track.index] ?? (track.codec === 'unknown' && source.uri === video.uri ? track : null)
+  );
 }
 
 export function createAudioTracksStore({
@@ -55,15 +62,15 @@ export function createAudioTracksStore({
 
   async function switchTrack(
     loadedVideo: LoadedVideo,
-    { index }: AudioTrackInfo,
+    track: AudioTrackInfo,
   ): Promise<'playing' | 'undecodable' | 'superseded'> {
     const isSuperseded = (): boolean => playback.loadedVideo$.peek() !== loadedVideo;
     if (isSuperseded()) return 'superseded';
-    const reference = loadedVideo.source.audioTracks[index];
+    const reference = getPlayerTrack(loadedVideo, track);
     const isPlaying = reference ? await playback.player.selectAudioTrack(reference) : false;
     if (isSuperseded()) return 'superseded';
-    if (isPlaying) selectedIndex$.set(index);
-    else undecodableIndices$.set([...undecodableIndices$.peek(), index]);
+    if (isPlaying) selectedIndex$.set(track.index);
+    else undecodableIndices$.set([...new Set([...undecodableIndices$.peek(), track.index])]);
     return isPlaying ? 'playing' : 'undecodable';
   }
 
@@ -81,9 +88,10 @@ export function createAudioTracksStore({
   }
 
   playback.loadedVideo$.onChange(({ value: loadedVideo }) => {
-    const references = loadedVideo?.source.audioTracks ?? [];
+    const tracks = loadedVideo?.mediaInfo?.audioTracks ?? [];
+    const undecodableTracks = tracks.filter((track) => loadedVideo && !getPlayerTrack(loadedVideo, track));
     selectedIndex$.set(null);
-    undecodableIndices$.set(references.flatMap((reference, index) => (reference ? [] : index)));
+    undecodableIndices$.set(undecodableTracks.map(({ index }) => index));
     switchQueue = Promise.resolve();
     if (loadedVideo) void enqueueSwitch(() => selectInitialTrack(loadedVideo));
   });

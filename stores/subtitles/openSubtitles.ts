@@ -7,7 +7,6 @@ import {
   type SubtitleFile,
   SUBTITLES_OFF,
 } from '@/lib/subtitles/choice';
-import { selectCues } from '@/lib/subtitles/cues';
 import { getRequiredTrack } from '@/lib/subtitles/embeddedTrack';
 import { detectEncoding, type Encoding } from '@/lib/subtitles/encodings';
 import { openEmbeddedCues } from '@/lib/subtitles/readCues';
@@ -66,11 +65,10 @@ async function openFile(
   if (!file) throw new FileError('file_not_found', `No subtitle file for choice=${getChoiceKey(choice)}`);
   const bytes = await readSubtitleBytes(await openByteSource(context.fileSystem, file.uri));
   const detected = detectEncoding(bytes);
-  const cues = parseSubtitleFile(bytes, chosen ?? detected);
   return {
     choice,
     language: getFileLanguage(file.name),
-    reader: { readCues: async (range) => selectCues(cues, range) },
+    reader: parseSubtitleFile(bytes, chosen ?? detected),
     encodings: { detected, chosen },
   };
 }

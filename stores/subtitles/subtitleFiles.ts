@@ -52,6 +52,7 @@ export function createSubtitleFiles({ clock, fileSystem }: Services, memory: Sub
 
     async importFile(video, { name, uri }) {
       const bytes = await readSubtitleBytes(await openByteSource(fileSystem, uri));
+      // A file without cues throws here, before it can replace a good one.
       parseSubtitleFile(bytes);
       const previousName = memory.getRecord(video.id).pickedFile?.storedName;
       const storedName = `${hashText([video.id, previousName, clock.getTimeMs()].join())}.txt`;

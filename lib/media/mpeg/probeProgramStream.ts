@@ -57,5 +57,11 @@ function parseExcerpt(bytes: Uint8Array): Excerpt {
 }
 
 export async function probeProgramStream(source: ByteSource): Promise<ContainerInfo> {
-  return { container: 'ps', ...(await probeElementaryStreams(source, parseExcerpt)) };
+  const info = await probeElementaryStreams(source, parseExcerpt);
+  // Android's player knows no substreams, and exposes one AC-3 track under the private stream's identifier.
+  const firstAc3Track = info.audioTracks.find((track) => track.codec === 'ac3');
+  const audioTracks = info.audioTracks.map((track) =>
+    track === firstAc3Track ? { ...track, trackId: PRIVATE_STREAM_ID } : track,
+  );
+  return { ...info, container: 'ps', audioTracks };
 }

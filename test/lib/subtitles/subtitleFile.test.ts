@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { SubtitleError } from '@/lib/errors';
+import { ALL_TIME } from '@/lib/subtitles/cues';
 import { readSubtitleCues } from '@/lib/subtitles/readCues';
 import { parseSubtitleFile } from '@/lib/subtitles/subtitleFile';
 import { createCountingSource, createMemorySource } from '@/test/support/byteSources';
@@ -22,7 +23,8 @@ Format: Layer, Start, End, Style, Text
 
 const readCues = (content: string | Uint8Array) => readSubtitleCues(createMemorySource(content));
 const readTexts = async (content: string | Uint8Array) => (await readCues(content)).map((cue) => cue.text);
-const parseFirstCue = (text: string) => parseSubtitleFile(new Uint8Array(Buffer.from(text)))[0];
+const parseFirstCue = async (text: string) =>
+  (await parseSubtitleFile(new Uint8Array(Buffer.from(text))).readCues(ALL_TIME))[0];
 const createSrt = (text: string) => `1\n00:00:01,000 --> 00:00:02,000\n${text}\n`;
 const createAss = (text: string, style = 'Default') =>
   `${ASS_HEADER}Dialogue: 0,0:00:01.00,0:00:02.00,${style},${text}`;
@@ -87,16 +89,18 @@ describe('SRT as people save it', () => {
     expect((await readTexts(text)).at(-1)).toBe('Café');
   });
 
-  test('decodes with the encoding that the user chose', () => {
+  test('decodes with the encoding that the user chose', async () => {
     const bytes = new Uint8Array(Buffer.from(createSrt('\xe1\xe2'), 'latin1'));
 
-    expect(parseSubtitleFile(bytes, 'windows-1253')[0].spans[0].text).toBe('αβ');
+    const [cue] = await parseSubtitleFile(bytes, 'windows-1253').readCues(ALL_TIME);
+
+    expect(cue.spans[0].text).toBe('αβ');
   });
 });
 
 describe('markup', () => {
-  test('keeps italics and bold as styles', () => {
-    expect(parseFirstCue(createSrt('A <I>b <b>c</b></I>')).spans).toEqual([
+  test('keeps italics and bold as styles', async () => {
+    expect((await parseFirstCue(createSrt('A <I>b <b>c</b></I>'))).spans).toEqual([
       { text: 'A ', isItalic: false, isBold: false },
       { text: 'b ', isItalic: true, isBold: false },
       { text: 'c', isItalic: true, isBold: true },
@@ -114,8 +118,8 @@ describe('markup', () => {
     expect(await readTexts(createSrt(markup))).toEqual([expectedText]);
   });
 
-  test('aligns an SRT cue with {\\an8} to the top', () => {
-    expect(parseFirstCue(createSrt('{\\an8}Top')).isTopAligned).toBe(true);
+  test('aligns an SRT cue with {\\an8} to the top', async () => {
+    expect((await parseFirstCue(createSrt('{\\an8}Top'))).isTopAligned).toBe(true);
   });
 });
 
@@ -132,8 +136,8 @@ describe('WebVTT', () => {
     ['align:start line:10%', true],
     ['line:90%', false],
     ['line:-1', false],
-  ])('sets isTopAligned for the settings %s to %s', (settings, isTopAligned) => {
-    expect(parseFirstCue(`WEBVTT\n\n00:01.000 --> 00:02.000 ${settings}\nText`).isTopAligned).toBe(
+  ])('sets isTopAligned for the settings %s to %s', async (settings, isTopAligned) => {
+    expect((await parseFirstCue(`WEBVTT\n\n00:01.000 --> 00:02.000 ${settings}\nText`)).isTopAligned).toBe(
       isTopAligned,
     );
   });
@@ -146,15 +150,15 @@ describe('ASS', () => {
     ]);
   });
 
-  test('applies the style of the event', () => {
-    expect(parseFirstCue(createAss('Exit', 'Sign'))).toMatchObject({
+  test('applies the style of the event', async () => {
+    expect(await parseFirstCue(createAss('Exit', 'Sign'))).toMatchObject({
       isTopAligned: true,
       spans: [{ isBold: true }],
     });
   });
 
-  test('returns to the style of the event after \\r', () => {
-    const { spans } = parseFirstCue(createAss('{\\i1\\bord1}One{\\r}Two'));
+  test('returns to the style of the event after \\r', async () => {
+    const { spans } = await parseFirstCue(createAss('{\\i1\\bord1}One{\\r}Two'));
 
     expect(spans.map((span) => [span.isItalic, span.isBold])).toEqual([
       [true, false],
@@ -162,8 +166,8 @@ describe('ASS', () => {
     ]);
   });
 
-  test('aligns a cue positioned in the upper half to the top', () => {
-    expect(parseFirstCue(createAss('{\\pos(640,100)}Sign')).isTopAligned).toBe(true);
+  test('aligns a cue positioned in the upper half to the top', async () => {
+    expect((await parseFirstCue(createAss('{\\pos(640,100)}Sign'))).isTopAligned).toBe(true);
   });
 
   test('never shows a vector drawing as text', async () => {
@@ -187,7 +191,7 @@ describe('bad input', () => {
     expect(source.totals.requestedBytes).toBe(2048);
   });
 
-  test('gives ordered cues no larger than the input, or a SubtitleError, for any mix of fragments', () => {
+  test('gives ordered cues no larger than the input, or a SubtitleError, for any mix of fragments', async () => {
     const fragments = [
       SRT,
       createAss('x'),
@@ -204,21 +208,25 @@ describe('bad input', () => {
       ',',
     ];
     const partArbitrary = fc.oneof(fc.constantFrom(...fragments), fc.string({ unit: 'binary' }));
-    const property = fc.property(fc.array(partArbitrary, { maxLength: 40 }), fc.nat(), (parts, cutIndex) => {
-      const bytes = new Uint8Array(Buffer.from(parts.join(''))).subarray(0, cutIndex);
-      try {
-        const cues = parseSubtitleFile(bytes);
-        const startsMs = cues.map((cue) => cue.startMs);
-        expect(startsMs).toEqual([...startsMs].sort((first, second) => first - second));
-        expect(cues.flatMap((cue) => cue.spans.map((span) => span.text)).join('').length).toBeLessThan(
-          bytes.length,
-        );
-      } catch (error) {
-        if (!(error instanceof SubtitleError)) throw error;
-      }
-    });
+    const property = fc.asyncProperty(
+      fc.array(partArbitrary, { maxLength: 40 }),
+      fc.nat(),
+      async (parts, cutIndex) => {
+        const bytes = new Uint8Array(Buffer.from(parts.join(''))).subarray(0, cutIndex);
+        try {
+          const cues = await parseSubtitleFile(bytes).readCues(ALL_TIME);
+          const startsMs = cues.map((cue) => cue.startMs);
+          expect(startsMs).toEqual([...startsMs].sort((first, second) => first - second));
+          expect(cues.flatMap((cue) => cue.spans.map((span) => span.text)).join('').length).toBeLessThan(
+            bytes.length,
+          );
+        } catch (error) {
+          if (!(error instanceof SubtitleError)) throw error;
+        }
+      },
+    );
 
-    fc.assert(property, { seed: 20_270_110, numRuns: 300 });
+    await fc.assert(property, { seed: 20_270_110, numRuns: 300 });
   });
 
   test.each(['<', '<a ', '{', '{\\', '\r', ' ', '1:', '&', '<i>a</i>b'])(

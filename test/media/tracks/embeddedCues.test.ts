@@ -1,5 +1,6 @@
+import type { ByteSource } from '@/lib/media/types';
 import { ALL_TIME } from '@/lib/subtitles/cues';
-import { openEmbeddedCues } from '@/lib/subtitles/readCues';
+import { openEmbeddedCues, readSubtitleCues } from '@/lib/subtitles/readCues';
 import { createMemorySource } from '@/test/support/byteSources';
 
 import { generateFile, H264, SUBTITLE_INPUT, VIDEO_INPUT } from './fixtures';
@@ -38,4 +39,44 @@ test.each([
       ],
     },
   ]);
+});
+
+/** Moves the samples of the last track and the `moov` box back by `gapBytes`, which take no memory. */
+function createSparseMp4Source(bytes: Buffer, gapBytes: number): ByteSource {
+  const tableOffset = bytes.lastIndexOf('stco') - 4;
+  const entryCount = bytes.readUint32BE(tableOffset + 12);
+  const entries = Buffer.alloc(entryCount * 8);
+  for (let index = 0; index < entryCount; index += 1) {
+    entries.writeBigUint64BE(BigInt(gapBytes + bytes.readUint32BE(tableOffset + 16 + index * 4)), index * 8);
+  }
+  for (const type of ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stco']) {
+    const sizeOffset = bytes.lastIndexOf(type) - 4;
+    bytes.writeUint32BE(bytes.readUint32BE(sizeOffset) + entryCount * 4, sizeOffset);
+  }
+  bytes.write('co64', tableOffset + 4);
+  const entriesOffset = tableOffset + 16;
+  const tail = Buffer.concat([
+    bytes.subarray(0, entriesOffset),
+    entries,
+    bytes.subarray(entriesOffset + entryCount * 4),
+  ]);
+  const gapHeader = Buffer.from('\0\0\0\x01free\0\0\0\0\0\0\0\0');
+  gapHeader.writeBigUint64BE(BigInt(gapBytes), 8);
+
+  return {
+    sizeBytes: gapBytes + tail.length,
+    async readRange(offsetBytes, lengthBytes) {
+      if (offsetBytes >= gapBytes)
+        return createMemorySource(tail).readRange(offsetBytes - gapBytes, lengthBytes);
+      return new Uint8Array(Buffer.concat([gapHeader.subarray(offsetBytes)], lengthBytes));
+    },
+  };
+}
+
+test('reads the cues of an MP4 whose offsets are past 4 GB', async () => {
+  const bytes = generateFile('a.mp4', VIDEO_INPUT, SUBTITLE_INPUT, H264, '-c:s mov_text');
+
+  const cues = await readSubtitleCues(createSparseMp4Source(bytes, 5_000_000_000));
+
+  expect(cues.map((cue) => cue.text)).toEqual(['Café au lait', 'Two\nrows']);
 });

@@ -89,6 +89,12 @@ test('says why there is no sound when no track is decodable', async () => {
   );
 });
 
+test('lets the player try a codec that the probe does not know', async () => {
+  const { audioTracks } = await openFilm([{ codec: 'unknown' }]);
+
+  expect([audioTracks.selectedIndex$.peek(), audioTracks.undecodableIndices$.peek()]).toEqual([0, []]);
+});
+
 test('keeps the current track and marks the one that the player refuses', async () => {
   const { audioTracks, player, tracks } = await openFilm(BILINGUAL);
   player.selectAudioTrack.mockResolvedValueOnce(false);
