@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -28,19 +27,14 @@ export function NavigationItem({
   ...props
 }: NavigationItemProps): ReactNode {
   const colors = useColors();
-  const { haptics } = useServices();
-
-  function handlePress(): void {
-    haptics.trigger('selection');
-    onPress();
-  }
 
   return (
     <Touchable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={handlePress}
+      hasHaptics
+      onPress={onPress}
       style={[styles.item, style]}
       {...props}
     >

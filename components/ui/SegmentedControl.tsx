@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
@@ -29,12 +28,6 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
-  const { haptics } = useServices();
-
-  function selectValue(nextValue: Value): void {
-    haptics.trigger('selection');
-    onChange(nextValue);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, { borderColor: colors.outline }]}>
@@ -46,7 +39,8 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             disabled={segment.isDisabled}
-            onPress={() => selectValue(segment.value)}
+            hasHaptics
+            onPress={() => onChange(segment.value)}
             style={[
               styles.segment,
               index > 0 && [styles.divided, { borderColor: colors.outline }],

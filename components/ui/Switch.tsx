@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { borderWidths, durationsMs, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
@@ -32,15 +31,9 @@ export function Switch({
   style,
 }: SwitchProps): ReactNode {
   const colors = useColors();
-  const { haptics } = useServices();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.press }) }],
   }));
-
-  function toggleValue(): void {
-    haptics.trigger('selection');
-    onChange(!value);
-  }
 
   return (
     <Touchable
@@ -49,7 +42,8 @@ export function Switch({
       aria-checked={value}
       accessibilityHint={detail}
       disabled={isDisabled}
-      onPress={toggleValue}
+      hasHaptics
+      onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
       {!isLabelHidden && (

@@ -1,19 +1,17 @@
 import type { Page } from 'playwright-core';
 
+import { pressControl } from '@/dev/browser/pressControl';
 import type { ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
 const SKIP_COUNT = 2;
 
-const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).last().click();
-const selectTab = (page: Page, name: string): Promise<void> => page.getByRole('tab', { name }).click();
-
 /** Leaves the video in the mini player, past the point from which its position is saved. */
 async function watchVideo(page: Page, title: string): Promise<void> {
-  await pressButton(page, new RegExp(`^${title},`));
-  await pressButton(page, 'Pause');
-  for (let skipIndex = 0; skipIndex < SKIP_COUNT; skipIndex += 1) await pressButton(page, /forward/i);
-  await pressButton(page, 'Minimize player');
+  await pressControl(page, new RegExp(`^${title},`));
+  await pressControl(page, 'Pause');
+  for (let skipIndex = 0; skipIndex < SKIP_COUNT; skipIndex += 1)
+    await pressControl(page, 'Forward 10 seconds');
+  await pressControl(page, 'Minimize player');
 }
 
 export const flows: ScreenshotFlow[] = [
@@ -22,44 +20,44 @@ export const flows: ScreenshotFlow[] = [
     scenario: { permissionStatus: 'undetermined' },
     async run({ page, capture }) {
       await capture('gate', { screens: ['portrait', 'small', 'tablet'] });
-      await pressButton(page, 'Not now');
+      await pressControl(page, 'Not now');
       await capture('no-access');
     },
   },
   {
     name: 'tabs',
     async run({ page, capture }) {
-      await selectTab(page, 'Favorites');
+      await pressControl(page, 'Favorites', 'tab');
       await capture('favorites-empty');
-      await selectTab(page, 'History');
+      await pressControl(page, 'History', 'tab');
       await capture('history-empty');
-      await selectTab(page, 'All videos');
+      await pressControl(page, 'All videos', 'tab');
       await watchVideo(page, 'Last night at the pier');
       await watchVideo(page, 'Canyon road at sunrise');
-      await pressButton(page, 'More for Canyon road at sunrise');
+      await pressControl(page, 'More for Canyon road at sunrise');
       await capture('actions');
-      await pressButton(page, 'Favorite');
-      await selectTab(page, 'All videos');
+      await pressControl(page, 'Favorite');
+      await pressControl(page, 'All videos', 'tab');
       await capture('all-videos', { screens: ['portrait', 'small', 'tablet'] });
-      await selectTab(page, 'Folders');
+      await pressControl(page, 'Folders', 'tab');
       await capture('folders');
-      await selectTab(page, 'Favorites');
+      await pressControl(page, 'Favorites', 'tab');
       await capture('favorites');
-      await selectTab(page, 'History');
-      await pressButton(page, 'More for Last night at the pier');
-      await pressButton(page, 'Remove from history');
+      await pressControl(page, 'History', 'tab');
+      await pressControl(page, 'More for Last night at the pier');
+      await pressControl(page, 'Remove from history');
       await capture('history-undo');
-      await selectTab(page, 'Folders');
-      await pressButton(page, /^Camera/);
+      await pressControl(page, 'Folders', 'tab');
+      await pressControl(page, /^Camera/);
       await capture('folder');
-      await pressButton(page, /^Sort by/);
+      await pressControl(page, /^Sort by/);
       await capture('sort');
     },
   },
   {
     name: 'search',
     async run({ page, capture }) {
-      await pressButton(page, 'Search');
+      await pressControl(page, 'Search');
       await capture('search-empty');
       await page.getByLabel('Search videos').fill('ight');
       await capture('search-results');
@@ -72,12 +70,12 @@ export const flows: ScreenshotFlow[] = [
     scenario: { names: 'long', os: 'ios' },
     async run({ page, capture, relaunch }) {
       await capture('folders-long-names');
-      await selectTab(page, 'All videos');
+      await pressControl(page, 'All videos', 'tab');
       await capture('long-names');
       await relaunch({ permissionStatus: 'granted', scan: 'failing' });
       await capture('scan-failed-with-rows');
       await relaunch({ permissionStatus: 'partial' });
-      await selectTab(page, 'All videos');
+      await pressControl(page, 'All videos', 'tab');
       await capture('partial-access');
       await relaunch({ permissionStatus: 'partial', scan: 'failing' });
       await capture('scan-failed');
@@ -95,16 +93,16 @@ export const flows: ScreenshotFlow[] = [
   {
     name: 'settings',
     async run({ page, capture }) {
-      await pressButton(page, 'Settings');
+      await pressControl(page, 'Settings');
       await capture('settings');
       await page.getByText('Open-source licences').scrollIntoViewIfNeeded();
       await capture('settings-end');
-      await pressButton(page, 'Clear history');
+      await pressControl(page, 'Clear history');
       await capture('clear-history');
-      await pressButton(page, 'Cancel');
-      await pressButton(page, 'Open-source licences');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, 'Open-source licences');
       await capture('licences');
-      await pressButton(page, /^@exodus\/bytes/);
+      await pressControl(page, /^@exodus\/bytes/);
       await capture('licence');
     },
   },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { borderWidths, radii, spacing } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/hooks/useColors';
 
 export const TILE_HEIGHT = 68;
@@ -27,18 +26,13 @@ export function ToolTile({
   ...props
 }: ToolTileProps): ReactNode {
   const colors = useColors();
-  const { haptics } = useServices();
-
-  function handlePress(): void {
-    haptics.trigger('selection');
-    onPress();
-  }
 
   return (
     <Touchable
       aria-label={label}
       aria-checked={isSelected}
-      onPress={handlePress}
+      hasHaptics
+      onPress={onPress}
       style={[styles.tile, style]}
       {...props}
     >
