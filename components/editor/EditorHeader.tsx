@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
-import { findRecipeProblem } from '@/lib/editor/validation';
 import type { EditorStore } from '@/stores/editor/editor';
 
 import { EditorTitle } from './EditorTitle';
@@ -16,7 +15,7 @@ export function EditorHeader({ editor, onExport }: { editor: EditorStore; onExpo
   const { persistence } = useStores();
   const canUndo = useSelector(editor.canUndo$);
   const canRedo = useSelector(editor.canRedo$);
-  const canExport = useSelector(() => findRecipeProblem(editor.recipe$.get(), editor.mediaInfo) === null);
+  const canExport = useSelector(() => editor.getProblemText() === null);
   const hasProject = useSelector(() => editor.projectId$.get() !== null);
   const hasSaveFailed = useSelector(persistence.hasSaveFailed$) && hasProject;
   const saveStatus = hasSaveFailed ? 'Not saved' : 'Saved';

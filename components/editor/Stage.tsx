@@ -7,7 +7,6 @@ import { spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { isCropTool } from '@/lib/editor/tools';
-import { findRecipeProblem } from '@/lib/editor/validation';
 import type { EditorStore } from '@/stores/editor/editor';
 
 import { CROP_MARGIN, CropOverlay } from './CropOverlay';
@@ -19,7 +18,7 @@ export function Stage({ editor }: { editor: EditorStore }): ReactNode {
   const colors = useColors();
   const [size, handleLayout] = useLayoutSize();
   const isCropping = useSelector(() => isCropTool(editor.tool$.get()));
-  const problemText = useSelector(() => findRecipeProblem(editor.recipe$.get(), editor.mediaInfo)?.text);
+  const problemText = useSelector(editor.getProblemText);
   const margin = isCropping ? 2 * CROP_MARGIN : 0;
   const availableSize = {
     width: Math.max(size.width - margin, 1),
@@ -38,7 +37,7 @@ export function Stage({ editor }: { editor: EditorStore }): ReactNode {
       ) : (
         <StageActions editor={editor} />
       )}
-      {problemText !== undefined && <Notice tone="error" text={problemText} style={styles.problem} />}
+      {problemText !== null && <Notice tone="error" text={problemText} style={styles.problem} />}
     </View>
   );
 }

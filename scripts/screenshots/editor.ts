@@ -1,19 +1,12 @@
 import type { Page } from 'playwright-core';
 
 import type { ScreenName } from '@/dev/browser/phone';
+import { pressControl } from '@/dev/browser/pressControl';
 import type { FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
 const TRACK_INSET = 30;
 const FILMSTRIP_Y = 50;
 const ALL_SCREENS: ScreenName[] = ['portrait', 'small', 'tablet', 'landscape'];
-
-async function pressControl(
-  page: Page,
-  name: string,
-  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
-): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).last().click();
-}
 
 async function openEditor(page: Page, title: string): Promise<void> {
   await pressControl(page, 'All videos', 'tab');

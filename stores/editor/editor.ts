@@ -1,5 +1,6 @@
 import { createDefaultRecipe, type Recipe } from '@/lib/editor/recipe';
 import { getToolReset, hasToolChanges, type Tool } from '@/lib/editor/tools';
+import { findRecipeProblem } from '@/lib/editor/validation';
 import type { Services } from '@/services';
 import type { ProjectsStore } from '@/stores/projects/projects';
 import { createState, type ReadonlyState } from '@/stores/state';
@@ -30,6 +31,8 @@ export interface EditorStore extends EditorCore, RecipeHistory {
   /** Tracked inside `useSelector`. */
   hasToolChanges(tool: Tool): boolean;
   resetTool(tool: Tool): void;
+  /** What the user must change before Export is enabled, or null. Tracked inside `useSelector`. */
+  getProblemText(): string | null;
   /** Saves the recipe, changed or not, and returns the project identifier. */
   saveProject(): string;
   /** Saves an unfinished change and stops using the player, which the caller releases. */
@@ -80,6 +83,13 @@ export function createEditorStore(
     redo: () => restoreRecipe(history.redo),
     hasToolChanges: (tool) => hasToolChanges(tool, history.recipe$.get(), defaultRecipe),
     resetTool: (tool) => history.applyChange(getToolReset(tool, history.recipe$.peek(), defaultRecipe)),
+
+    getProblemText() {
+      // A target size is corrected in the export sheet, so it must not keep that sheet from opening.
+      return (
+        findRecipeProblem({ ...history.recipe$.get(), targetSizeBytes: undefined }, mediaInfo)?.text ?? null
+      );
+    },
 
     selectTool(tool) {
       history.commitChange();

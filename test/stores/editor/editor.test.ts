@@ -137,6 +137,23 @@ describe('autosave', () => {
   });
 });
 
+describe('getProblemText', () => {
+  test('says to trim first when more than 10 minutes are reversed', async () => {
+    const { editor } = await createTestEditor({
+      recipe: { reverse: true },
+      mediaInfo: { durationMs: 600_001 },
+    });
+
+    expect(editor.getProblemText()).toBe('Reverse works on up to 10 minutes. Trim the video first.');
+  });
+
+  test('leaves a target size that is too small to the export sheet', async () => {
+    const { editor } = await createTestEditor({ recipe: { targetSizeBytes: 1_000 } });
+
+    expect(editor.getProblemText()).toBeNull();
+  });
+});
+
 describe('tools', () => {
   const CHANGES: [Tool, Partial<Recipe>][] = [
     ['trim', { cutRanges: [{ startMs: 1_000, endMs: 2_000 }] }],
