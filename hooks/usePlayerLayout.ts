@@ -50,7 +50,7 @@ export function usePlayerLayout(hasTabBar: boolean): PlayerLayout {
   const insets = useSafeAreaInsets();
   const presentation = useSelector(playback.presentation$);
   const videoSize = useSelector(playback.loader.videoSize$);
-  const videoId = useSelector(() => playback.loader.video$.get()?.id);
+  const videoId = useSelector(() => playback.loadedVideo$.get()?.video.id);
   const scaleMode = useSelector(() => preferences.values$.get().scaleMode);
   const isPanelOpen = useSelector(() => playback.controls.panel$.get().isOpen);
   const isZoomed = useSelector(() => playback.gestures.zoom$.get() > MIN_ZOOM);
@@ -61,10 +61,11 @@ export function usePlayerLayout(hasTabBar: boolean): PlayerLayout {
   const zoom = useSharedValue(MIN_ZOOM);
   const pan = useSharedValue<Point>({ x: 0, y: 0 });
 
+  // A change of video interrupts a swipe down, which would otherwise leave the picture halfway.
   useEffect(() => {
     if (presentation === 'closed') expansion.set(1);
     else expansion.set(withTiming(presentation === 'full' ? 1 : 0, TRANSITION));
-  }, [expansion, presentation]);
+  }, [expansion, presentation, videoId]);
   useEffect(() => {
     panelProgress.set(withTiming(isPanelOpen ? 1 : 0, TRANSITION));
   }, [isPanelOpen, panelProgress]);

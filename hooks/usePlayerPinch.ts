@@ -3,7 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStores } from '@/contexts/StoresContext';
-import { clampZoom, MIN_ZOOM } from '@/lib/player/gestures';
+import { clampZoom, MIN_ZOOM, roundZoom } from '@/lib/player/gestures';
 import { clampPan, getPictureSize, scaleSize } from '@/lib/player/layout';
 
 import type { PlayerLayout } from './usePlayerLayout';
@@ -40,6 +40,8 @@ export function usePlayerPinch({ windowSize, pictureOptions, zoom, pan }: Player
     })
     .onEnd(() => {
       'worklet';
+      // A zoom that displays as 1.0× has no reset chip, so it must not remain.
+      if (roundZoom(zoom.get()) === MIN_ZOOM) zoom.set(MIN_ZOOM);
       scheduleOnRN(endGesture);
     });
 }

@@ -8,7 +8,7 @@ import { AnimatedLayer } from './AnimatedLayer';
 
 /** Unmounts its children while it is hidden, so that hidden controls cost nothing. */
 export function FadingLayer({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactNode {
-  const opacity = useDerivedValue(() => withTiming(isShown ? 1 : 0, { duration: durationsMs.press }));
+  const opacity = useDerivedValue<number>(() => withTiming(isShown ? 1 : 0, { duration: durationsMs.press }));
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isOnScreen = useIsOnScreen(isShown, opacity);
   return <AnimatedLayer style={opacityStyle}>{isOnScreen && children}</AnimatedLayer>;

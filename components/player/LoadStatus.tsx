@@ -19,24 +19,23 @@ export function LoadStatus({ layout }: { layout: PlayerLayout }): ReactNode {
   const { controls, loader } = useStores().playback;
   const state = useSelector(loader.state$);
   const isPanelOpen = useSelector(() => controls.panel$.get().isOpen);
-  // An open panel leaves the space beside it in landscape, and the space above it in portrait.
-  const besidePanelStyle = isLandscape ? { marginRight: sidePanelWidth } : styles.aboveSheet;
-  const isCompact = isLandscape || isPanelOpen;
+  const isCoveredBySheet = isPanelOpen && !isLandscape;
 
   return (
-    <View style={[StyleSheet.absoluteFill, isPanelOpen && besidePanelStyle]}>
+    <View style={[StyleSheet.absoluteFill, isPanelOpen && isLandscape && { marginRight: sidePanelWidth }]}>
       <PlayerHeader isLandscape={isLandscape} />
       <ScrollView
+        style={isCoveredBySheet && styles.hidden}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: isCompact ? insets.bottom : insets.bottom + HEADER_HEIGHT },
+          { paddingBottom: isLandscape ? insets.bottom : insets.bottom + HEADER_HEIGHT },
         ]}
       >
         {state.status === 'loading' && (
           <ActivityIndicator size="large" color={colors.accent} aria-label="Opening video" />
         )}
-        {state.status === 'preparing' && <PreparingState progress={state.progress} isCompact={isCompact} />}
-        {state.status === 'failed' && <PlaybackFailure errorCode={state.errorCode} isCompact={isCompact} />}
+        {state.status === 'preparing' && <PreparingState progress={state.progress} isCompact={isLandscape} />}
+        {state.status === 'failed' && <PlaybackFailure errorCode={state.errorCode} isCompact={isLandscape} />}
       </ScrollView>
     </View>
   );
@@ -44,5 +43,5 @@ export function LoadStatus({ layout }: { layout: PlayerLayout }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  aboveSheet: { bottom: '50%' },
+  hidden: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import type { Size } from '@/lib/media/types';
 import type { Preferences } from '@/lib/settings/preferences';
-import { clamp } from '@/utils/math';
+import { clamp, roundToStep } from '@/utils/math';
 
 export const SKIP_MS = 10_000;
 export const MIN_ZOOM = 1;
@@ -11,6 +11,7 @@ const SYSTEM_EDGE_SIZE = 24;
 const SIDE_ZONE_RATIO = 0.3;
 /** A drag over this share of the shorter side of the window covers the whole range of a level. */
 const LEVEL_TRAVEL_RATIO = 0.75;
+const ZOOM_DISPLAY_STEP = 0.1;
 const MAX_SCRUB_SPAN_MS = 120_000;
 const MINIMIZE_DISTANCE = 96;
 const MINIMIZE_VELOCITY = 900;
@@ -77,6 +78,11 @@ export function getScrubOffsetMs(widthRatio: number, durationMs: number): number
 export function clampZoom(zoom: number): number {
   'worklet';
   return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+}
+
+export function roundZoom(zoom: number): number {
+  'worklet';
+  return roundToStep(zoom, ZOOM_DISPLAY_STEP);
 }
 
 export function shouldMinimize(deltaY: number, velocityY: number): boolean {

@@ -1,36 +1,29 @@
 import type { Page } from 'playwright-core';
 
+import { pressControl } from '@/dev/browser/pressControl';
 import type { CaptureOptions, FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 import type { Point } from '@/lib/player/gestures';
 
 const ALL_SCREENS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
 const MOVE_STEP_COUNT = 6;
 const HOLD_MS = 1_000;
-const TRANSITION_MS = 400;
-
-async function pressButton(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'tab' = 'button',
-): Promise<void> {
-  // A click on a sheet that is still sliding in would scroll its container.
-  await page.waitForTimeout(TRANSITION_MS);
-  await page.getByRole(role, { name, exact: true }).last().click();
-}
+/** After a rotation the sheet is mounted, measured and slid in again. */
+const RELAYOUT_MS = 1_200;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 async function openVideo(page: Page, title: string): Promise<void> {
-  await pressButton(page, 'All videos', 'tab');
-  await pressButton(page, new RegExp(`^${title},`));
+  await pressControl(page, 'All videos', 'tab');
+  await pressControl(page, new RegExp(`^${title},`));
 }
 
 async function openPausedVideo(page: Page, title: string): Promise<void> {
   await openVideo(page, title);
-  await pressButton(page, 'Pause');
+  await pressControl(page, 'Pause');
 }
 
 async function getSeekBarPoint(page: Page, ratio: number): Promise<Point> {
   const seekBar = page.getByTestId('seek bar').last();
-  await page.waitForTimeout(TRANSITION_MS);
+  await page.waitForTimeout(RELAYOUT_MS);
   const box = await seekBar.boundingBox();
   if (!box) throw new Error('The seek bar has no bounding box');
   return { x: box.x + box.width * ratio, y: box.y + box.height / 2 };
@@ -64,32 +57,37 @@ async function dragFingers(
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-async function captureMenu({ page, capture }: FlowContext): Promise<void> {
+async function captureMenu(context: FlowContext): Promise<void> {
+  const { page } = context;
+  const capture: FlowContext['capture'] = async (name, options) => {
+    await context.capture(name, options);
+    await page.waitForTimeout(RELAYOUT_MS);
+  };
+
   await openPausedVideo(page, 'Last night at the pier');
   await capture('controls', { ...ALL_SCREENS, screens: ['portrait', 'small', 'landscape', 'tablet'] });
-  await pressButton(page, 'Playback menu');
-  await pressButton(page, '1.25×', 'radio');
-  await pressButton(page, 'A-B repeat: Off');
+  await pressControl(page, 'Playback menu');
+  await pressControl(page, '1.25×', 'radio');
+  await pressControl(page, 'A-B repeat: Off');
   await seekTo(page, 0.3);
-  await pressButton(page, 'Set A');
-  await pressButton(page, 'Set B');
+  await pressControl(page, 'Set A');
+  await pressControl(page, 'Set B');
   await capture('repeat-refused', ALL_SCREENS);
   await seekTo(page, 0.6);
-  await pressButton(page, 'Set B');
+  await pressControl(page, 'Set B');
   await seekTo(page, 0.43);
   await capture('repeat', ALL_SCREENS);
-  await pressButton(page, 'Back to menu');
-  await pressButton(page, 'Sleep timer: Off');
+  await pressControl(page, 'Back to menu');
+  await pressControl(page, 'Sleep timer: Off');
   await capture('sleep-off', ALL_SCREENS);
-  await pressButton(page, '30 min', 'radio');
+  await pressControl(page, '30 min', 'radio');
   await capture('sleep', ALL_SCREENS);
-  await pressButton(page, 'Back to menu');
+  await pressControl(page, 'Back to menu');
   await capture('menu', ALL_SCREENS);
-  await page.waitForTimeout(2 * TRANSITION_MS);
   await page.mouse.click(100, 100);
   await capture('modes', ALL_SCREENS);
   for (const scaleMode of ['fill', 'stretch', 'original']) {
-    await pressButton(page, 'Change scaling');
+    await pressControl(page, 'Change scaling');
     await capture(`scaling-${scaleMode}`, { isAlwaysDark: true, screens: ['portrait', 'landscape'] });
   }
 }
@@ -107,7 +105,7 @@ function createGestureFlow(screen: 'portrait' | 'landscape', width: number, heig
 
       await openPausedVideo(page, 'Canyon road at sunrise');
       await captureDrag('seek-preview', [await getSeekBarPoint(page, 0.1), await getSeekBarPoint(page, 0.4)]);
-      await captureDrag('brightness', [getPoint(0.15, 0.3), getPoint(0.15, 0.5)]);
+      await captureDrag('brightness', [getPoint(0.15, 0.5), getPoint(0.15, 0.42)]);
       await captureDrag('volume', [getPoint(0.85, 0.3), getPoint(0.85, 0.55)]);
       await captureDrag('scrub', [getPoint(0.3, 0.3), getPoint(0.6, 0.3)]);
       await captureDrag('boost', [getPoint(0.5, 0.3), getPoint(0.5, 0.3)]);
@@ -117,13 +115,13 @@ function createGestureFlow(screen: 'portrait' | 'landscape', width: number, heig
         [getPoint(0.6, 0.3), getPoint(0.8, 0.3)],
       );
       await captureState('zoomed');
-      await pressButton(page, /^Zoom:/);
-      await pressButton(page, 'Lock controls');
+      await pressControl(page, /^Zoom:/);
+      await pressControl(page, 'Lock controls');
       await captureState('locked');
       await page.getByRole('button', { name: 'Hold to unlock' }).click({ delay: HOLD_MS });
       // The indicator of a skip is gone sooner than a capture settles, unless the taps go on.
       const { x, y } = getPoint(0.85, 0.3);
-      const interval = setInterval(() => void page.mouse.dblclick(x, y), TRANSITION_MS);
+      const interval = setInterval(() => void page.mouse.dblclick(x, y), DOUBLE_TAP_INTERVAL_MS);
       await captureState('skip').finally(() => clearInterval(interval));
     },
   };
@@ -138,21 +136,21 @@ export const flows: ScreenshotFlow[] = [
     async run({ page, capture }) {
       await openPausedVideo(page, 'Meadow in May');
       await seekTo(page, 0.4);
-      await pressButton(page, 'Minimize player');
+      await pressControl(page, 'Minimize player');
       await capture('mini');
-      await pressButton(page, 'Close player');
+      await pressControl(page, 'Close player');
       await openPausedVideo(page, 'Meadow in May');
       await capture('resumed', ALL_SCREENS);
-      await pressButton(page, 'Minimize player');
-      await pressButton(page, 'Settings');
-      await pressButton(page, 'Ask', 'radio');
+      await pressControl(page, 'Minimize player');
+      await pressControl(page, 'Settings');
+      await pressControl(page, 'Ask', 'radio');
       await capture('mini-without-tabs', { screens: ['portrait'] });
-      await pressButton(page, 'Close player');
-      await pressButton(page, 'Back');
+      await pressControl(page, 'Close player');
+      await pressControl(page, 'Back');
       await openVideo(page, 'Meadow in May');
       await capture('resume-prompt', ALL_SCREENS);
       await seekTo(page, 0.98);
-      await pressButton(page, 'Play');
+      await pressControl(page, 'Play');
       await page.getByText('Up next').waitFor();
       await capture('ended', ALL_SCREENS);
     },
@@ -161,9 +159,9 @@ export const flows: ScreenshotFlow[] = [
     name: 'portrait-video',
     scenario: { openWith: 'Camera/Balloon festival.mp4' },
     async run({ page, capture }) {
-      await pressButton(page, 'Pause');
+      await pressControl(page, 'Pause');
       await capture('portrait-video', ALL_SCREENS);
-      await pressButton(page, 'Playback menu');
+      await pressControl(page, 'Playback menu');
       await capture('portrait-video-menu', ALL_SCREENS);
     },
   },
@@ -173,7 +171,7 @@ export const flows: ScreenshotFlow[] = [
     async run({ page, capture }) {
       await page.getByText("This file can't be played").waitFor();
       await capture('unplayable', ALL_SCREENS);
-      await pressButton(page, 'Info');
+      await pressControl(page, 'Info');
       await capture('unplayable-info', ALL_SCREENS);
     },
   },
@@ -183,7 +181,7 @@ export const flows: ScreenshotFlow[] = [
     async run({ page, capture }) {
       await openVideo(page, 'Summer in Lisbon');
       await capture('cloud-only', ALL_SCREENS);
-      await pressButton(page, 'Minimize player');
+      await pressControl(page, 'Minimize player');
       // A copy whose writes never finish stays in the preparing state.
       await page.route(/\/methods\/writeRange/, () => {});
       await openVideo(page, 'The Lighthouse Keeper');

@@ -62,12 +62,9 @@ export function createBackgroundStore(
     isPlaybackAllowed,
 
     async startPictureInPicture() {
-      // Android reports the move to the background before the window has started.
-      isPictureInPicture$.set(true);
       try {
         await player.startPictureInPicture();
       } catch {
-        isPictureInPicture$.set(false);
         notifications.show("Picture-in-picture couldn't start. Allow it for Offcut in system settings.");
       }
     },

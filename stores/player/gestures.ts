@@ -3,6 +3,7 @@ import {
   type LevelKind,
   MAX_ZOOM,
   MIN_ZOOM,
+  roundZoom,
   SKIP_MS,
   type Zone,
 } from '@/lib/player/gestures';
@@ -16,7 +17,6 @@ import type { SpeedStore } from './speed';
 import type { TransportStore } from './transport';
 
 const LEVEL_STEP = 0.01;
-const ZOOM_DISPLAY_STEP = 0.1;
 
 export type Indicator =
   | { kind: LevelKind; level: number }
@@ -132,7 +132,7 @@ export function createGesturesStore(
     },
 
     updateZoom(exactZoom) {
-      const zoom = roundToStep(exactZoom, ZOOM_DISPLAY_STEP);
+      const zoom = roundZoom(exactZoom);
       if (zoom !== zoom$.peek() && (zoom === MIN_ZOOM || zoom === MAX_ZOOM)) haptics.trigger('impact');
       if (indicator$.peek()?.kind !== 'zoom') haptics.trigger('selection');
       zoom$.set(zoom);

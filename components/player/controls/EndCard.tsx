@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VideoThumbnail } from '@/components/library/VideoThumbnail';
-import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
@@ -22,23 +21,12 @@ export function EndCard(): ReactNode {
   return (
     <PromptCard
       title={nextVideo ? 'Up next' : 'Finished'}
-      actions={
-        <>
-          <Button
-            label="Watch again"
-            variant="secondary"
-            isCompact
-            onPress={transport.play}
-            style={styles.action}
-          />
-          <Button
-            label={nextVideo ? 'Play next' : 'Done'}
-            isCompact
-            onPress={nextVideo ? () => void openAdjacent(1) : close}
-            style={styles.action}
-          />
-        </>
+      primaryAction={
+        nextVideo
+          ? { label: 'Play next', onPress: () => void openAdjacent(1) }
+          : { label: 'Done', onPress: close }
       }
+      secondaryAction={{ label: 'Replay', onPress: transport.play }}
     >
       <View style={styles.row}>
         <VideoThumbnail video={video} style={styles.thumbnail} />
@@ -59,5 +47,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 96, height: 54 },
   labels: { flex: 1 },
-  action: { flexGrow: 1 },
 });

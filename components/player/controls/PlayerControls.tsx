@@ -13,7 +13,7 @@ import { ResumeOffer } from './ResumeOffer';
 import { ResumePrompt } from './ResumePrompt';
 import { TransportButtons } from './TransportButtons';
 
-const COMPACT_SHORT_SIDE = 360;
+const COMPACT_SHORT_SIDE = 375;
 
 interface PlayerControlsProps {
   layout: PlayerLayout;

@@ -7,7 +7,6 @@ import { MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
 import { DurationButton } from './DurationButton';
 import { ModeChips } from './ModeChips';
 import { PositionLabel } from './PositionLabel';
-import { Scrim } from './Scrim';
 import { SeekBar } from './SeekBar';
 import { ToolRow } from './ToolRow';
 import { TransportButtons } from './TransportButtons';
@@ -30,7 +29,6 @@ export function PlayerFooter({
 
   return (
     <View style={styles.footer} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
-      <Scrim edge="bottom" />
       {isLandscape ? (
         <View style={[styles.content, margins]}>
           <View style={styles.timeRow}>
@@ -41,9 +39,7 @@ export function PlayerFooter({
           <ToolRow isLandscape onRotate={onRotate} />
         </View>
       ) : (
-        <View
-          style={[styles.content, styles.portrait, !isCompact && styles.spacious, margins, styles.centered]}
-        >
+        <View style={[styles.content, styles.portrait, !isCompact && styles.spacious, margins]}>
           <View style={styles.fullWidthRow}>
             <ModeChips isLandscape={false} />
           </View>
@@ -65,9 +61,14 @@ export function PlayerFooter({
 const styles = StyleSheet.create({
   footer: { pointerEvents: 'box-none' },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'box-none' },
-  portrait: { gap: spacing.sm, paddingBottom: spacing.xs },
+  portrait: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   spacious: { gap: spacing.lg, paddingBottom: spacing.lg },
-  centered: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   fullWidthRow: { marginHorizontal: -spacing.lg },
   seekArea: { marginTop: spacing.sm, paddingHorizontal: spacing.xs, pointerEvents: 'box-none' },
   timeRow: {

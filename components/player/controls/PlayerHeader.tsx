@@ -8,8 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 
-import { Scrim } from './Scrim';
-
 export const HEADER_HEIGHT = TOUCH_TARGET + 2 * spacing.md;
 
 interface PlayerHeaderProps {
@@ -31,7 +29,6 @@ export function PlayerHeader({ isLandscape, children }: PlayerHeaderProps): Reac
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <Scrim edge="top" />
       <View
         style={[
           styles.row,
@@ -50,7 +47,7 @@ export function PlayerHeader({ isLandscape, children }: PlayerHeaderProps): Reac
             {video?.title}
           </Text>
           {detail !== undefined && (
-            <Text variant="detail" color={isLandscape ? 'text' : 'textMuted'} numberOfLines={1}>
+            <Text variant="detail" numberOfLines={1}>
               {detail}
             </Text>
           )}

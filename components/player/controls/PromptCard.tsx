@@ -1,19 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { borderWidths, radii, spacing } from '@/constants/theme';
+import { borderWidths, radii, SHADOW_OFFSET, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 interface PromptCardProps {
   title: string;
-  /** Two buttons, which share the width. */
-  actions: ReactNode;
+  primaryAction: Action;
+  secondaryAction: Action;
   children: ReactNode;
 }
 
 /** A question that lies on the picture while playback waits for the answer. */
-export function PromptCard({ title, actions, children }: PromptCardProps): ReactNode {
+export function PromptCard({ title, primaryAction, secondaryAction, children }: PromptCardProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
@@ -21,7 +27,10 @@ export function PromptCard({ title, actions, children }: PromptCardProps): React
         {title}
       </Text>
       {children}
-      <View style={styles.actions}>{actions}</View>
+      <View style={styles.actions}>
+        <Button {...secondaryAction} variant="secondary" isCompact style={styles.action} />
+        <Button {...primaryAction} isCompact style={styles.action} />
+      </View>
     </View>
   );
 }
@@ -35,5 +44,12 @@ const styles = StyleSheet.create({
     borderWidth: borderWidths.card,
     borderRadius: radii.card,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm, padding: spacing.xs, paddingLeft: 0 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: SHADOW_OFFSET,
+    paddingLeft: 0,
+  },
+  action: { flexGrow: 1 },
 });

@@ -1,8 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useStores } from '@/contexts/StoresContext';
@@ -17,18 +15,8 @@ export function ResumePrompt(): ReactNode {
   return (
     <PromptCard
       title="Continue watching?"
-      actions={
-        <>
-          <Button
-            label="Start over"
-            variant="secondary"
-            isCompact
-            onPress={resume.startOver}
-            style={styles.action}
-          />
-          <Button label="Resume" isCompact onPress={resume.acceptOffer} style={styles.action} />
-        </>
-      }
+      primaryAction={{ label: 'Resume', onPress: resume.acceptOffer }}
+      secondaryAction={{ label: 'Start over', onPress: resume.startOver }}
     >
       <Text variant="title" isTabular>
         {`You stopped at ${formatTime(positionMs)} of ${formatTime(durationMs)}`}
@@ -37,7 +25,3 @@ export function ResumePrompt(): ReactNode {
     </PromptCard>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

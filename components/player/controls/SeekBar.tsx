@@ -1,5 +1,5 @@
 import { useSelector } from '@legendapp/state/react';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -29,6 +29,9 @@ export function SeekBar({ hasPreview = true, style }: SeekBarProps): ReactNode {
   const [trackWidth, setTrackWidth] = useState(1);
   const [drag, setDrag] = useState<Drag | null>(null);
   const getPositionMs = (x: number): number => clamp(x / trackWidth, 0, 1) * durationMs;
+
+  // A rotation or the next video can remove the bar under the finger, and the drag then never ends.
+  useEffect(() => () => controls.setDragging(false), [controls]);
 
   function updateDrag(target: Drag['target'], positionMs: number | null): void {
     setDrag(positionMs === null ? null : { target, positionMs });

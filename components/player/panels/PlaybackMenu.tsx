@@ -97,7 +97,7 @@ export function PlaybackMenu(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  menu: { gap: spacing.lg },
+  menu: { gap: spacing.md },
   speed: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
