@@ -8,6 +8,7 @@ import { lighthouseScene } from './scenes/lighthouse';
 import { reefScene } from './scenes/reef';
 import { rocketScene } from './scenes/rocket';
 import { trainScene } from './scenes/train';
+import { tulipScene } from './scenes/tulips';
 import { LIGHTHOUSE_ENGLISH, LIGHTHOUSE_SPANISH, type SampleSubtitles, TRAIN_ENGLISH } from './subtitles';
 
 export interface SampleAudio extends Tune {
@@ -117,6 +118,15 @@ export const SAMPLES: Sample[] = [
     loop: { width: 960, height: 540, frameRate: 25, durationS: 4 },
     encoding: 'h264',
     audioTracks: [{ ...PIANO, progression: 'bright', noteIntervalS: 0.18 }],
+  },
+  {
+    relativePath: 'Camera/Tulip fields timelapse.mp4',
+    ageHours: 17 * HOURS_PER_DAY,
+    durationS: 15,
+    scene: tulipScene,
+    loop: { ...LOOP_720P, durationS: 5 },
+    encoding: 'h264',
+    audioTracks: [],
   },
   {
     relativePath: 'Downloads/Coral reef dive.avi',

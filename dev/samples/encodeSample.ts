@@ -1,4 +1,4 @@
-import { mkdir, stat, truncate, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, stat, truncate, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { runProgram } from '@/dev/node/runProgram';
@@ -51,21 +51,37 @@ async function encodeVideoLoop({ scene, loop, encoding }: Sample, workDirectory:
   return { inputArguments: ['-stream_loop', '-1', '-i', loopPath], tags: {} };
 }
 
-async function encodeAudioLoop(sample: Sample, index: number, workDirectory: string): Promise<Track> {
+async function repeatFile(filePath: string, count: number): Promise<void> {
+  await writeFile(filePath, Array(count).fill(await readFile(filePath)));
+}
+
+async function encodeAudio(sample: Sample, index: number, workDirectory: string): Promise<Track> {
   const { audioOptions, audioExtension } = ENCODINGS[sample.encoding];
   const { language, title, ...tune } = sample.audioTracks[index];
   const pcmPath = path.join(workDirectory, `audio${index}.pcm`);
-  const loopPath = path.join(workDirectory, `audio${index}.${audioExtension}`);
-  await writeFile(pcmPath, synthesizeTune(tune));
+  const audioPath = path.join(workDirectory, `audio${index}.${audioExtension}`);
+  const phrase = synthesizeTune(tune);
+  const repeatCount = Math.ceil((sample.durationS * SAMPLE_RATE_HZ * 2) / phrase.length);
+  // ADTS frames concatenate, so long files cost one phrase. -stream_loop would overlap their timestamps.
+  const isConcatenable = audioExtension === 'aac';
+
+  await writeFile(pcmPath, phrase);
+  if (!isConcatenable) await repeatFile(pcmPath, repeatCount);
   const pcmOptions = `-f f32le -ar ${SAMPLE_RATE_HZ} -ac 2`;
-  await runProgram('ffmpeg', [...pcmOptions.split(' '), '-i', pcmPath, ...audioOptions.split(' '), loopPath]);
-  return { inputArguments: ['-stream_loop', '-1', '-i', loopPath], tags: { language, title } };
+  await runProgram('ffmpeg', [
+    ...pcmOptions.split(' '),
+    '-i',
+    pcmPath,
+    ...audioOptions.split(' '),
+    audioPath,
+  ]);
+  if (isConcatenable) await repeatFile(audioPath, repeatCount);
+  return { inputArguments: ['-i', audioPath], tags: { language, title } };
 }
 
 async function createTracks(sample: Sample, workDirectory: string): Promise<Track[]> {
   const tracks = [await encodeVideoLoop(sample, workDirectory)];
-  for (const index of sample.audioTracks.keys())
-    tracks.push(await encodeAudioLoop(sample, index, workDirectory));
+  for (const index of sample.audioTracks.keys()) tracks.push(await encodeAudio(sample, index, workDirectory));
   for (const subtitles of sample.subtitleTracks ?? []) {
     const srtPath = path.join(workDirectory, `${subtitles.language}.srt`);
     await writeFile(srtPath, formatSrt(subtitles, sample.durationS));
