@@ -39,11 +39,11 @@ export async function verifyOutput({ output, plan, source, sourceInfo }: Verific
     throw createError(`durationMs=${outputInfo.durationMs}, expected ${plan.outputDurationMs}`);
   }
 
-  // Executors pad the sound, so only the frames show a truncation. Reversed, it appears at the start.
-  const missingMs = Math.max(
-    plan.outputDurationMs - frameSpan.lastFrameStartMs,
-    timing.reverse ? frameSpan.firstFrameEndMs : 0,
-  );
+  // Executors pad the sound and may hold a frame, so only the time of the source's final frame shows a
+  // truncated source. Reversed, that frame comes first.
+  const missingMs = timing.reverse
+    ? Math.max(frameSpan.firstFrameEndMs, plan.outputDurationMs - frameSpan.lastFrameEndMs)
+    : plan.outputDurationMs - frameSpan.lastFrameStartMs;
   if (missingMs <= toleranceMs) return;
   if (missingMs > toleranceMs + (await measureFinalStillMs(source, sourceInfo, timing))) {
     throw createError(

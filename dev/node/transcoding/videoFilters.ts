@@ -58,9 +58,9 @@ function createTimingFilters({ segments, speed, frameRate }: TranscodePlan, sour
     start: source.originSeconds + startMs / 1000 - BOUNDARY_EPSILON_SECONDS,
     end: source.originSeconds + endMs / 1000 - BOUNDARY_EPSILON_SECONDS,
   }));
-  const isKept = ranges.map(({ start, end }) => `gte(t,${start})*lt(t,${end})`).join('+');
+  const isKept = formatSum(ranges.map(({ start, end }) => `gte(t,${start})*lt(t,${end})`));
   const isDue = `not(lt(t-prev_selected_t,${speed * (1 / frameRate - TIMESTAMP_JITTER_SECONDS)}))`;
-  const keptSeconds = ranges.map(({ start, end }) => `clip(T-(${start}),0,${end - start})`).join('+');
+  const keptSeconds = formatSum(ranges.map(({ start, end }) => `clip(T-(${start}),0,${end - start})`));
   return [
     // Ends the decoding. The margin leaves the exact boundary to `select`.
     `trim=end=${(ranges[ranges.length - 1].end + 1).toFixed(6)}`,
@@ -68,6 +68,13 @@ function createTimingFilters({ segments, speed, frameRate }: TranscodePlan, sour
     `settb=1/${TIMESCALE_HZ}`,
     `setpts='if(N,round((${keptSeconds})/${speed}/TB),0)'`,
   ];
+}
+
+/** A balanced tree, because ffmpeg limits an expression's depth and parses `a+b+c` as a chain. */
+function formatSum(terms: string[]): string {
+  if (terms.length === 1) return terms[0];
+  const middleIndex = terms.length >> 1;
+  return `(${formatSum(terms.slice(0, middleIndex))})+(${formatSum(terms.slice(middleIndex))})`;
 }
 
 /** Plans hold only right angles, so the transform splits into a crop, a transposition, flips and a scale. */

@@ -6,6 +6,7 @@ const METADATA_ONLY = { metadataOnly: true };
 export interface FrameSpan {
   firstFrameEndMs: number;
   lastFrameStartMs: number;
+  lastFrameEndMs: number;
 }
 
 /** Null for a video track with no frames. */
@@ -17,6 +18,7 @@ export function readFrameSpan(source: ByteSource): Promise<FrameSpan | null> {
     return {
       firstFrameEndMs: toPositionMs(first.timestamp + first.duration),
       lastFrameStartMs: toPositionMs(last.timestamp),
+      lastFrameEndMs: toPositionMs(last.timestamp + last.duration),
     };
   });
 }

@@ -188,6 +188,20 @@ describe('verification', () => {
       expect(readFrameIndices(outputPath)).toHaveLength(50);
     },
   );
+
+  test('accepts the reversal of a source whose picture starts after its sound', async () => {
+    const latePicturePath = createCopy('latePicture.mkv', [
+      '-c:v',
+      'libx264',
+      '-vf',
+      'trim=start=2',
+      '-fps_mode',
+      'passthrough',
+    ]);
+    const { outputPath } = await exportFile(latePicturePath, { reverse: true });
+
+    expect(readFrameIndices(outputPath)).toHaveLength(50);
+  });
 });
 
 describe('cancel', () => {

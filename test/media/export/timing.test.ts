@@ -102,14 +102,15 @@ describe('trims and cuts', () => {
     ]);
   });
 
-  test('remove every second frame with 50 cuts', async () => {
-    const cutRanges = listIntegers(0, 49).map((index) => ({
+  test('remove every second frame with 150 cuts', async () => {
+    const sourcePath = createIndexedVideo('long.mp4', { frameCount: 300 });
+    const cutRanges = listIntegers(0, 149).map((index) => ({
       startMs: index * 80 + 40,
       endMs: index * 80 + 80,
     }));
 
-    expect(await exportFrameIndices(silentPath, { cutRanges })).toEqual(
-      listIntegers(0, 49).map((index) => index * 2),
+    expect(await exportFrameIndices(sourcePath, { cutRanges })).toEqual(
+      listIntegers(0, 149).map((index) => index * 2),
     );
   });
 
