@@ -1,7 +1,6 @@
-import { FileError } from '@/lib/errors';
 import type { AppDirectory, FileEntry, FileSystemService } from '@/services/fileSystem';
 
-import { isCloudOnlyUri } from './libraryScenario';
+import { assertOnDevice } from './libraryScenario';
 import type { Scenario } from './scenario';
 import { callServer, DEVICE_URI, getHttpUrl } from './serverClient';
 
@@ -28,10 +27,11 @@ function getFileUri(directory: AppDirectory, fileName: string): string {
   return directory === 'thumbnails' ? getHttpUrl(uri) : uri;
 }
 
-export function createFileSystem({ freeBytes, os }: Scenario): FileSystemService {
+export function createFileSystem(scenario: Scenario): FileSystemService {
+  const { freeBytes, os } = scenario;
   return {
     async getSizeBytes(uri) {
-      if (isCloudOnlyUri(uri)) throw new FileError('cloud_only', `uri=${uri} is not on the device`);
+      assertOnDevice(uri, scenario);
       return callServer('getSizeBytes', uri);
     },
     readRange: (uri, offsetBytes, lengthBytes) => callServer('readRange', uri, offsetBytes, lengthBytes),

@@ -1,8 +1,10 @@
 import type { LibraryEntry } from '@/dev/server/library';
+import { FileError } from '@/lib/errors';
 import type { FolderLocation, VideoItem } from '@/lib/library/types';
 import { getExtension } from '@/utils/fileName';
 
 import type { Scenario } from './scenario';
+import { getMediaUri } from './serverClient';
 
 const TITLES = [
   'Beach day',
@@ -31,8 +33,15 @@ const COPY_INTERVAL_MS = 5 * 3_600_000;
 /** The server ignores a URI's query, so a query gives one file a further identity. */
 const CLOUD_ONLY_QUERY = '?cloudOnly';
 
-export function isCloudOnlyUri(uri: string): boolean {
-  return uri.endsWith(CLOUD_ONLY_QUERY);
+function isDeleted(uri: string, { deleted }: Scenario): boolean {
+  return deleted !== undefined && uri === getMediaUri(deleted);
+}
+
+/** Throws for a file that the media server has but the scenario's phone does not. */
+export function assertOnDevice(uri: string, scenario: Scenario): void {
+  if (isDeleted(uri, scenario))
+    throw new FileError('file_not_found', `The scenario has deleted=${scenario.deleted}`);
+  if (uri.endsWith(CLOUD_ONLY_QUERY)) throw new FileError('cloud_only', `uri=${uri} is not on the device`);
 }
 
 function renameVideo(video: VideoItem, title: string): VideoItem {
@@ -72,10 +81,11 @@ function lengthenNames({ video, folder }: LibraryEntry): LibraryEntry {
 }
 
 /** Turns the media directory's files into the library that `scenario` asks for, newest first. */
-export function applyScenario(files: LibraryEntry[], { os, videoCount, names }: Scenario): LibraryEntry[] {
-  let entries = files.toSorted((first, second) =>
-    second.video.dateModified.localeCompare(first.video.dateModified),
-  );
+export function applyScenario(files: LibraryEntry[], scenario: Scenario): LibraryEntry[] {
+  const { os, videoCount, names } = scenario;
+  let entries = files
+    .filter(({ video }) => !isDeleted(video.uri, scenario))
+    .sort((first, second) => second.video.dateModified.localeCompare(first.video.dateModified));
   if (os === 'ios' && entries.length > 0) entries.splice(1, 0, createCloudOnlyEntry(entries[0]));
   if (videoCount !== undefined) entries = resizeLibrary(entries, videoCount);
   return names === 'long' ? entries.map(lengthenNames) : entries;

@@ -9,7 +9,7 @@ import { createEmitter } from '@/utils/emitter';
 
 import { delay } from './delay';
 import { pickFiles } from './fileSystem';
-import { applyScenario } from './libraryScenario';
+import { applyScenario, assertOnDevice } from './libraryScenario';
 import { createPermissions } from './permissions';
 import type { Scenario } from './scenario';
 import { callServer, DEVICE_URI, MEDIA_URI } from './serverClient';
@@ -67,8 +67,12 @@ export function createMediaStore(scenario: Scenario, fileSystem: FileSystemServi
       ...(await probeMedia(await openByteSource(fileSystem, videoId))),
       videoId,
     }),
-    getVideo: async (uri) =>
-      entries.find(({ video }) => video.uri === uri)?.video ?? (await callServer('getVideo', uri)).video,
+    async getVideo(uri) {
+      const listedEntry = entries.find(({ video }) => video.uri === uri);
+      if (listedEntry) return listedEntry.video;
+      assertOnDevice(uri, scenario);
+      return (await callServer('getVideo', uri)).video;
+    },
 
     async saveToAlbum(uri) {
       if (scenario.album === 'refused')

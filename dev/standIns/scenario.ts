@@ -19,6 +19,8 @@ const scenarioSchema = v.object({
   audioDecoder: v.optional(v.picklist(['failing'])),
   /** `failing` rejects writes, and `unreadable` rejects reads. */
   storage: v.optional(v.picklist(['failing', 'unreadable'])),
+  /** The path, relative to the media directory, of a video that was deleted outside the app. */
+  deleted: v.optional(v.string()),
   /** The path, relative to the media directory, of a video that another app opens with Offcut at launch. */
   openWith: v.optional(v.string()),
 });

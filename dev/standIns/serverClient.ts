@@ -20,6 +20,10 @@ function getDeviceId(): string {
 export const DEVICE_URI = `file:///cache/devices/${getDeviceId()}`;
 export const MEDIA_URI = 'file:///media';
 
+export function getMediaUri(relativePath: string): string {
+  return [MEDIA_URI, ...relativePath.split('/').map(encodeURIComponent)].join('/');
+}
+
 /** The address at which the media server serves a file. */
 export function getHttpUrl(uri: string): string {
   return SERVER_URL + new URL(uri).pathname;

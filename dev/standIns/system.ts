@@ -4,7 +4,7 @@ import type { AppLifecycle, Brightness, Display, KeyValueStorage, Sharing } from
 import { createEmitter } from '@/utils/emitter';
 
 import type { Scenario } from './scenario';
-import { callServer, getHttpUrl, MEDIA_URI } from './serverClient';
+import { callServer, getHttpUrl, getMediaUri } from './serverClient';
 
 const SYSTEM_BRIGHTNESS = 0.7;
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
@@ -28,8 +28,7 @@ export function createLifecycle({ openWith }: Scenario): AppLifecycle {
     addForegroundListener,
     addOpenFileListener(listener) {
       if (!openWith) return () => {};
-      const uri = [MEDIA_URI, ...openWith.split('/').map(encodeURIComponent)].join('/');
-      const timer = setTimeout(() => listener(uri));
+      const timer = setTimeout(() => listener(getMediaUri(openWith)));
       return () => clearTimeout(timer);
     },
   };
