@@ -63,7 +63,7 @@ export function Waveform({ editor, visibleRange, width, height, showsFades }: Wa
   return (
     <Svg width={width} height={height} aria-hidden>
       <Path d={joinBars(false)} stroke={colors.outline} strokeWidth={barWidth} />
-      <Path testID="waveform-bars" d={joinBars(true)} stroke={colors.secondary} strokeWidth={barWidth} />
+      <Path testID="waveform-bars" d={joinBars(true)} stroke={colors.secondaryText} strokeWidth={barWidth} />
       {envelope.length > 0 && (
         <Path
           testID="waveform-envelope"

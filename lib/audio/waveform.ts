@@ -1,11 +1,16 @@
 import type { TimeRange, TrackReference } from '@/lib/media/types';
+import { clamp } from '@/utils/math';
 
 import { DOWNMIX_MATRICES } from './downmix';
 import type { AudioDecoder } from './types';
 
 const MIN_BUCKET_MS = 10;
-/** A longer bucket is represented by an excerpt, so a film costs no more to draw than a two-minute clip. */
-const MAX_DECODED_BUCKET_MS = 1_280;
+/** A longer bucket is represented by an excerpt, so a film costs no more to draw than a short clip. */
+const MAX_DECODED_BUCKET_MS = 5_120;
+const EXCERPT_MS = 1_280;
+const TILE_DURATION_MS = 40_960;
+const MIN_TILE_BUCKET_COUNT = 4;
+const MAX_TILE_BUCKET_COUNT = 32;
 /** How many coarser zoom levels may stand in for a tile that has not loaded. */
 const FALLBACK_LEVEL_COUNT = 3;
 
@@ -22,9 +27,9 @@ export interface WaveformBucket extends TimeRange {
   level: number | null;
 }
 
-/** Each excerpt opens a decoder, so tiles of excerpts are smaller and still appear in quick succession. */
+/** Large enough to be worth opening a decoder, and small enough to appear in quick succession. */
 function getTileBucketCount(bucketMs: number): number {
-  return bucketMs <= MAX_DECODED_BUCKET_MS ? 32 : 4;
+  return clamp(TILE_DURATION_MS / bucketMs, MIN_TILE_BUCKET_COUNT, MAX_TILE_BUCKET_COUNT);
 }
 
 export function getTileKey({ bucketMs, index }: TileAddress): string {
@@ -93,7 +98,7 @@ export async function measureTile(
 
   const levels: number[] = [];
   for (let startMs = index * tileMs; startMs < endMs; startMs += bucketMs) {
-    const [level = 0] = await measureRms(startMs, startMs + MAX_DECODED_BUCKET_MS, MAX_DECODED_BUCKET_MS);
+    const [level = 0] = await measureRms(startMs, startMs + EXCERPT_MS, EXCERPT_MS);
     levels.push(level);
   }
   return levels;
