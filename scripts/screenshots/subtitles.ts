@@ -36,7 +36,6 @@ async function captureTracks({ page, capture }: FlowContext): Promise<void> {
   await closeSheet(page);
 
   await pressControl(page, 'Subtitles');
-  await pressControl(page, /^English/, 'radio');
   await capture('panel', ALL_SCREENS);
   await pickFile(page, 'Notes.srt', 'Not a subtitle file');
   await page.getByRole('alert').waitFor();
