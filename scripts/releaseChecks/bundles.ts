@@ -11,8 +11,8 @@ const MAX_BYTECODE_BYTES = 7_000_000;
 const MAX_ASSET_BYTES = 2_500_000;
 const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'scripts'];
 
-/** These act on the native build and have no JavaScript in a release bundle. */
-const NATIVE_ONLY_DEPENDENCIES = ['expo-build-properties', 'expo-dev-client'];
+/** Used, but absent from a source map: the first two act on the native build, and the last is imported as JSON. */
+const UNMAPPED_DEPENDENCIES = ['expo-build-properties', 'expo-dev-client', 'iso-639-2'];
 
 type PlatformName = (typeof PLATFORMS)[number];
 
@@ -73,7 +73,7 @@ export function findBundleProblems(): string[] {
   console.table(bundles, ['platform', 'bytecodeBytes', 'assetBytes']);
   const unusedDependencies = Object.keys(packageJson.dependencies).filter(
     (name) =>
-      !NATIVE_ONLY_DEPENDENCIES.includes(name) && !bundles.some((bundle) => containsPackage(bundle, name)),
+      !UNMAPPED_DEPENDENCIES.includes(name) && !bundles.some((bundle) => containsPackage(bundle, name)),
   );
   return [
     ...bundles.flatMap(findPlatformProblems),
