@@ -30,6 +30,8 @@ const BROWSER_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 const MAX_CONVERTED_SIZE_PX = 1280;
 /** A seek past the last frame's start yields no frame, and audio can outlast the video. */
 const END_MARGIN_MS = 250;
+/** A transport stream has no index, so a seek lands on the keyframe after its target. */
+const TS_PREROLL_MS = 10_000;
 
 function isBrowserVideo({ video }: Inspection): boolean {
   return (
@@ -113,11 +115,9 @@ export function createConversions(outputDirectory: string): Conversions {
         createScaleFilter(maxSizePx),
         ...(colorMatrix ? [createColorFilter(colorMatrix)] : []),
       ];
-      // A transport stream has no index, so ffmpeg lands after the position unless it decodes from the start.
-      const input =
-        container === 'ts'
-          ? ['-i', sourcePath, '-ss', `${seekMs}ms`]
-          : [...(isExact ? [] : ['-noaccurate_seek']), '-ss', `${seekMs}ms`, '-i', sourcePath];
+      const prerollMs = container === 'ts' ? Math.min(seekMs, TS_PREROLL_MS) : 0;
+      const inputSeek = [...(isExact ? [] : ['-noaccurate_seek']), '-ss', `${seekMs - prerollMs}ms`];
+      const input = [...inputSeek, '-i', sourcePath, ...(prerollMs > 0 ? ['-ss', `${prerollMs}ms`] : [])];
       const output = ['-map', '0:V:0', '-vf', filters.join(','), '-vsync', 'passthrough', '-frames:v', '1'];
       return convert(sourcePath, [...input, ...output, '-q:v', '3', '-update', '1'], 'jpg');
     },
