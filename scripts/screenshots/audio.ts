@@ -5,7 +5,6 @@ import type { CaptureOptions, ScreenshotFlow } from '@/dev/browser/screenshotFlo
 
 const DARK: CaptureOptions = { isAlwaysDark: true };
 const ALL_ORIENTATIONS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
-const EXPORT_TIMEOUT_MS = 180_000;
 const TWO_TRACK_FILM = 'Movies/The Lighthouse Keeper.mkv';
 
 /** Drags from the centre of a slider or a knob. */
@@ -97,15 +96,8 @@ export const flows: ScreenshotFlow[] = [
   },
   {
     name: 'no-sound',
-    scenario: { openWith: 'Downloads/Rocket launch replay.ts' },
+    scenario: { openWith: 'Camera/Tulip fields timelapse.mp4' },
     async run({ page, capture }) {
-      // A muted export has no audio track.
-      await openAudioTool(page);
-      await pressControl(page, 'Mute', 'switch');
-      await pressControl(page, 'Export');
-      await pressControl(page, 'Export');
-      await page.getByText('Saved to your Offcut album.').waitFor({ timeout: EXPORT_TIMEOUT_MS });
-      await pressControl(page, 'Play');
       await openAudioTool(page);
       await capture('tool-no-sound', DARK);
     },
