@@ -21,6 +21,8 @@ import {
 
 const FILTER_FILE_NAME = 'video.filters';
 const PEAK_BITRATE_FACTOR = 1.25;
+/** H.264's own limit. Above it, x264 discards the picture to meet a very low bitrate. */
+const MAX_QUANTIZER = 51;
 /** The share of the progress that the first pass of a reversal takes. */
 const REVERSE_PASS_SHARE = 0.5;
 
@@ -74,7 +76,7 @@ async function executePlan(
   await runFfmpeg(
     [
       ...[...video.inputArgs, ...audioInputArgs, ...video.filterArgs, ...getEncoderArgs(plan)],
-      ...['-preset', 'veryfast', '-b:v', `${videoBitrateBps}`],
+      ...['-preset', 'veryfast', '-qmax', `${MAX_QUANTIZER}`, '-b:v', `${videoBitrateBps}`],
       ...['-maxrate', `${peakBitrateBps}`, '-bufsize', `${peakBitrateBps}`],
       ...getColorTagArgs(plan, source),
       ...(audio ? ['-map', '1:a', '-c:a', 'aac', '-b:a', `${audio.bitrateBps}`] : []),

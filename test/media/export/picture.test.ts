@@ -112,6 +112,20 @@ describe("the source's own geometry applies before the crop", () => {
   });
 });
 
+test('keeps the picture when a tiny source limits the bitrate to a few kbps', async () => {
+  const sourcePath = createFixture('black.mp4', [
+    '-f',
+    'lavfi',
+    '-i',
+    'color=black:1280x720:r=30:d=2',
+    '-preset',
+    'superfast',
+  ]);
+  const { getColor } = await exportFrame(sourcePath, { quality: 'high' });
+
+  expect(getColorError(getColor(640, 700), [0, 0, 0])).toBeLessThanOrEqual(4);
+});
+
 test('an odd crop gives even dimensions', async () => {
   const { width, height } = await exportFrame(quadrantsPath, { crop: { x: 1, y: 3, w: 101, h: 67 } });
 
