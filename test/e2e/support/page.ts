@@ -1,15 +1,12 @@
 import type { Page } from 'playwright-core';
 
+import { pressControl, TRANSITION_MS } from '@/dev/browser/pressControl';
+
 type CapturableVideo = HTMLVideoElement & { captureStream(): MediaStream };
 
-export function clickButton(page: Page, name: string | RegExp) {
-  // A sheet's button comes after a button of the same name on the screen below it.
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 export async function playVideo(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'All videos' }).click();
-  await clickButton(page, new RegExp(`^${title},`));
+  await pressControl(page, 'All videos', 'tab');
+  await pressControl(page, new RegExp(`^${title},`));
   await waitUntilPlaying(page);
 }
 
@@ -21,10 +18,18 @@ export async function waitUntilPlaying(page: Page) {
   return handle.evaluate((video) => video!.duration * 1000);
 }
 
-/** Pauses as a media key does, since the controls may have hidden by now. Pausing brings them back. */
+/** Pauses as a media key does, since the controls may have hidden by now, and leaves the controls shown. */
 export async function pauseVideo(page: Page) {
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
-  await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
+  await page.waitForTimeout(TRANSITION_MS);
+  const playButton = page.getByRole('button', { name: 'Play', exact: true });
+  if (!(await playButton.isVisible())) await pressControl(page, 'Show controls');
+  await playButton.waitFor();
+}
+
+/** Taps the backdrop above the sheet. */
+export async function closeSheet(page: Page) {
+  await page.getByRole('button', { name: 'Close', exact: true }).click({ position: { x: 20, y: 20 } });
 }
 
 /** Drags the trim's end handle to `ratio` of the timeline's width, and resolves with the end that is shown. */
@@ -40,6 +45,7 @@ export async function dragTrimEnd(page: Page, ratio: number) {
 
 /** Taps the seek bar of the open panel. */
 export async function tapSeekBar(page: Page, ratio: number) {
+  await page.waitForTimeout(TRANSITION_MS);
   const seekBar = page.getByTestId('seek bar').last();
   const { width, height } = (await seekBar.boundingBox())!;
   await seekBar.click({ position: { x: width * ratio, y: height / 2 } });
