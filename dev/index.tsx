@@ -5,10 +5,12 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 
 import { createPreviewServices } from './standIns';
+import { addFallbackFonts } from './standIns/fallbackFonts';
 import { parseScenario } from './standIns/scenario';
 import { addCurrentlyFocusedInput } from './standIns/textInputState';
 
 addCurrentlyFocusedInput();
+addFallbackFonts();
 const services = createPreviewServices(parseScenario(location.search));
 
 registerRootComponent(() => <App services={services} />);
