@@ -23,12 +23,18 @@ export interface CodecMethods {
   measureLevels(request: LevelRequest): Promise<AudioLevels>;
 }
 
+interface TranscodeJob {
+  transcoder: Transcoder;
+  progress: number;
+  completion?: Promise<void>;
+}
+
 /** A closed tab never closes its stream, so the oldest one is evicted above this count. */
 const MAX_STREAM_COUNT = 16;
 
 export function createCodecMethods(paths: PathResolver): CodecMethods {
   const audioDecoder = createFfmpegAudioDecoder();
-  const jobsByUri = new Map<string, { transcoder: Transcoder; progress: number }>();
+  const jobsByUri = new Map<string, TranscodeJob>();
   const streamsById = new Map<number, PcmStream>();
   let lastStreamId = 0;
 
@@ -43,11 +49,17 @@ export function createCodecMethods(paths: PathResolver): CodecMethods {
     async transcode({ sourceUri, outputUri, plan }) {
       const outputPath = await prepareOutputPath(outputUri, paths);
       const request = { sourceUri: getSourceUrl(sourceUri), outputUri: getFileUrl(outputPath), plan };
-      const job = { transcoder: createFfmpegTranscoder(), progress: 0 };
+      // A reloaded page leaves its transcode running, and a retry writes to the same file.
+      const abandonedJob = jobsByUri.get(outputUri);
+      abandonedJob?.transcoder.cancel();
+      await Promise.allSettled([abandonedJob?.completion]);
+
+      const job: TranscodeJob = { transcoder: createFfmpegTranscoder(), progress: 0 };
       jobsByUri.set(outputUri, job);
-      await job.transcoder
+      job.completion = job.transcoder
         .transcode(request, (progress) => (job.progress = progress))
         .finally(() => jobsByUri.delete(outputUri));
+      await job.completion;
     },
     getTranscodeProgress: async (outputUri) => jobsByUri.get(outputUri)?.progress ?? null,
     cancelTranscode: async (outputUri) => jobsByUri.get(outputUri)?.transcoder.cancel(),

@@ -42,7 +42,7 @@ export const trainScene: Scene = [
   scrollLeft(drawPath(VIADUCT_ARCH, '#0B1233') + drawPath('M-1 262H81v4H-1z', '#DDF6FF'), 10, 80),
   swayLayer(
     [70, 165, 260].map(drawCarriage).join('') +
-      drawPath('M456 246l150-26v44z', '#FFF3C4', 0.4) +
+      drawPath('M456 246l230-36v60z', '#FFF3C4', 0.4) +
       drawPath('M355 258v-26q0-7 7-7h62q26 4 36 33z', '#E5383B') +
       drawPath('M364 234h14v12h-14zM412 232h16q10 4 15 14h-31z', '#FFE9A8') +
       drawLine('M367 260h16M426 260h16', '#0B1233', 5),
