@@ -56,5 +56,5 @@ export async function saveToAlbum(fileUri: string): Promise<SavedVideo> {
   });
   // With add-only access the video is saved but cannot be read back.
   const details = await OffcutMedia.getVideoDetails(uri).catch(() => ({ ...fileDetails, uri, folders: [] }));
-  return { video: toVideoItem(details), isInAlbum };
+  return { video: toVideoItem({ ...details, sizeBytes: fileDetails.sizeBytes }), isInAlbum };
 }

@@ -18,7 +18,8 @@ import { isDocumentUri, toStableUri } from '../uris';
 import { saveToAlbum } from './album';
 import { createDocuments } from './documents';
 import { changeSelection, getReadStatus, requestReadAccess } from './permissions';
-import { getFolders, toVideoItem } from './videoItem';
+import { createPhotoSizes } from './photoSizes';
+import { getFolders, isPhotosUri, toVideoItem } from './videoItem';
 
 const PAGE_SIZE = 1_000;
 const PARTIAL_ACCESS_API_LEVEL = 34;
@@ -42,6 +43,7 @@ export function createMediaStore(): MediaStore {
   const documents = createDocuments(probeFile);
   const emitter = createEmitter<{ change: undefined }>();
   const emitChange = (): void => emitter.emit('change', undefined);
+  const photoSizes = createPhotoSizes(emitChange);
   let librarySubscription: EventSubscription | null = null;
   let scannedVideos: VideoItem[] = [];
   let scannedFolders: FolderLocation[] = [];
@@ -55,8 +57,15 @@ export function createMediaStore(): MediaStore {
   async function listVideos(): Promise<VideoItem[]> {
     const rows = (await Promise.all([queryAllVideos(), isIos ? documents.listVideos() : []])).flat();
     scannedFolders = [...new Map(rows.flatMap(getFolders).map((folder) => [folder.id, folder])).values()];
-    scannedVideos = rows.map(toVideoItem);
+    const videos = rows.map(toVideoItem);
+    scannedVideos = isIos ? await photoSizes.applySizes(videos) : videos;
     return scannedVideos;
+  }
+
+  async function getInfo(videoId: string): Promise<MediaInfo & { videoId: string }> {
+    const photosVideo = isPhotosUri(videoId) && scannedVideos.find(({ id }) => id === videoId);
+    if (photosVideo) void photoSizes.refreshSize(photosVideo);
+    return { ...(await probeFile(videoId)), videoId };
   }
 
   async function getVideo(uri: string): Promise<VideoItem> {
@@ -65,6 +74,7 @@ export function createMediaStore(): MediaStore {
 
     const details = await OffcutMedia.getVideoDetails(uri);
     const video = toVideoItem(details);
+    if (isPhotosUri(uri)) return photoSizes.refreshSize(video);
     if (details.folders.length > 0 || video.sizeBytes === 0) return video;
     // A file manager hands over a URI of its own, which says nothing of the file's row in the library.
     const matches = scannedVideos.filter(
@@ -84,7 +94,7 @@ export function createMediaStore(): MediaStore {
 
     listVideos,
     listFolders: async () => summarizeFolders(scannedFolders, scannedVideos),
-    getInfo: async (videoId) => ({ ...(await probeFile(videoId)), videoId }),
+    getInfo,
     getVideo: (uri) => callNative('io_failure', () => getVideo(uri)),
     async saveToAlbum(uri) {
       const savedVideo = await saveToAlbum(uri);

@@ -108,8 +108,9 @@ describe('scan', () => {
     const albums = ['Trip', 'Family'].map((name) => ({ id: name, name, path: name }));
     nativeModule.queryVideos.mockResolvedValue([
       createDetails({ uri: 'ph://1', folders: albums }),
-      createDetails({ uri: 'ph://2', folders: [], sizeBytes: 7 }),
+      createDetails({ uri: 'ph://2', folders: [] }),
     ]);
+    nativeModule.getSizeBytes.mockImplementation(async (uri) => (uri === 'ph://1' ? 1000 : 7));
     const store = createMediaStore();
 
     await store.listVideos();
