@@ -33,6 +33,9 @@ export function createPlayer(role: PlayerRole): VideoPlayer {
   /** Null until `load` resolves. Native events are ignored then: Android reports an empty player as ended. */
   let loadedSource: { uri: string; durationMs: number } | null = null;
   let isReleased = false;
+  let isBackgroundEnabled = false;
+  /** Stays true from one video to the next, so that Android's foreground service keeps running. */
+  let hasNowPlayingItem = false;
 
   const getRate = (): number => (transport.isPlaying() ? transport.getSpeed() : 0);
 
@@ -65,6 +68,12 @@ export function createPlayer(role: PlayerRole): VideoPlayer {
     }),
   ];
 
+  /** expo-video would leave the lock-screen controls of an unloaded video in place. */
+  function updateNowPlaying(): void {
+    const isShown = isBackgroundEnabled && hasNowPlayingItem;
+    if (expoPlayer.showNowPlayingNotification !== isShown) expoPlayer.showNowPlayingNotification = isShown;
+  }
+
   function discardSource(): void {
     loadController.abort();
     loadController = new AbortController();
@@ -84,6 +93,8 @@ export function createPlayer(role: PlayerRole): VideoPlayer {
     loadedSource = { uri: source.uri, durationMs: result.durationMs };
     playhead.reset();
     binding.applyColorMatrix();
+    hasNowPlayingItem = true;
+    updateNowPlaying();
     return result;
   }
 
@@ -97,6 +108,8 @@ export function createPlayer(role: PlayerRole): VideoPlayer {
     async unload() {
       if (isReleased) return;
       discardSource();
+      hasNowPlayingItem = false;
+      updateNowPlaying();
       await callNative('playback_failure', () => expoPlayer.replaceAsync(null));
     },
     play() {
@@ -127,7 +140,8 @@ export function createPlayer(role: PlayerRole): VideoPlayer {
     setBackgroundPlayback(isEnabled) {
       if (isReleased) return;
       expoPlayer.staysActiveInBackground = isEnabled;
-      expoPlayer.showNowPlayingNotification = isEnabled;
+      isBackgroundEnabled = isEnabled;
+      updateNowPlaying();
     },
     startPictureInPicture: binding.startPictureInPicture,
     release() {

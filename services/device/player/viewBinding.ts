@@ -1,5 +1,5 @@
 import type { VideoPlayer as ExpoPlayer, VideoView } from 'expo-video';
-import { Platform } from 'react-native';
+import { AppState, Platform, type NativeEventSubscription } from 'react-native';
 
 import { PlaybackError } from '@/lib/errors';
 import type { ColorMatrix } from '@/lib/export/types';
@@ -7,6 +7,8 @@ import { OffcutMedia } from '@/modules/offcut-media';
 import type { PlayerRole, VideoPlayer } from '@/services/videoPlayer';
 
 import { ignoreFailure, toCodedError } from '../errors';
+
+const PICTURE_IN_PICTURE_TIMEOUT_MS = 2_000;
 
 /** What a player and its view share beyond the `VideoPlayer` interface. */
 export interface ViewBinding {
@@ -32,6 +34,26 @@ export function getViewBinding(player: VideoPlayer): ViewBinding {
   const binding = bindingsByPlayer.get(player);
   if (!binding) throw new Error('player was not created by the device VideoPlayerService');
   return binding;
+}
+
+/**
+ * Android ignores the request, with no error, when the user has turned picture-in-picture off for the app.
+ * A request that succeeds moves the app to the background.
+ */
+async function startPictureInPictureOnAndroid(view: VideoView): Promise<void> {
+  let subscription: NativeEventSubscription | undefined;
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  try {
+    await new Promise<void>((resolve, reject) => {
+      const message = `The app is still active after timeoutMs=${PICTURE_IN_PICTURE_TIMEOUT_MS}`;
+      subscription = AppState.addEventListener('change', () => resolve());
+      timeout = setTimeout(() => reject(new Error(message)), PICTURE_IN_PICTURE_TIMEOUT_MS);
+      view.startPictureInPicture().catch(reject);
+    });
+  } finally {
+    subscription?.remove();
+    clearTimeout(timeout);
+  }
 }
 
 export function createViewBinding(
@@ -78,7 +100,9 @@ export function createViewBinding(
       // Android reports the app as in the background first, which a listener would take for leaving it.
       if (Platform.OS === 'android') setPictureInPictureActive(true);
       try {
-        await view.startPictureInPicture();
+        await (Platform.OS === 'android'
+          ? startPictureInPictureOnAndroid(view)
+          : view.startPictureInPicture());
       } catch (error) {
         setPictureInPictureActive(false);
         throw toCodedError(error, 'playback_failure');

@@ -7,7 +7,7 @@ import { createPlayer } from '@/services/device/player/createPlayer';
 import { getViewBinding } from '@/services/device/player/viewBinding';
 import type { VideoPlayer, VideoPlayerEvents } from '@/services/videoPlayer';
 
-import { createNativeError, flushPromises, nativeModule, setPlatform } from './support/phone';
+import { createNativeError, flushPromises, nativeModule, reactNative, setPlatform } from './support/phone';
 
 async function createLoadedPlayer() {
   const player = createPlayer('main');
@@ -253,6 +253,74 @@ describe('view', () => {
     await expect(player.startPictureInPicture()).rejects.toMatchObject({ code: 'playback_failure' });
 
     expect(changes).toEqual([{ isActive: true }, { isActive: false }]);
+  });
+});
+
+describe('picture-in-picture on Android', () => {
+  async function requestPictureInPicture() {
+    const player = await createLoadedPlayer();
+    const changes = recordEvents(player, 'pictureInPictureChange');
+    mountView(player, jest.fn().mockResolvedValue(undefined));
+    jest.useFakeTimers();
+    return { changes, request: player.startPictureInPicture() };
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('stays active once the app has moved to the background', async () => {
+    const { changes, request } = await requestPictureInPicture();
+
+    reactNative.AppState.emitter.emit('change', 'background');
+    jest.advanceTimersByTime(2000);
+    await request;
+
+    expect(changes).toEqual([{ isActive: true }]);
+  });
+
+  test('is withdrawn when the system ignores the request', async () => {
+    const { changes, request } = await requestPictureInPicture();
+
+    jest.advanceTimersByTime(2000);
+
+    await expect(request).rejects.toMatchObject({ code: 'playback_failure' });
+    expect(changes).toEqual([{ isActive: true }, { isActive: false }]);
+  });
+});
+
+describe('lock-screen controls', () => {
+  async function createBackgroundPlayer() {
+    const player = createPlayer('main');
+    player.setBackgroundPlayback(true);
+    await loadSource(player);
+    return player;
+  }
+
+  test('are not shown before a video has loaded', () => {
+    createPlayer('main').setBackgroundPlayback(true);
+
+    expect(expoVideo.player).toMatchObject({
+      staysActiveInBackground: true,
+      showNowPlayingNotification: false,
+    });
+  });
+
+  test('stay while the next video loads', async () => {
+    void (await createBackgroundPlayer()).load(SOURCE);
+    await flushPromises();
+
+    expect(expoVideo.player.showNowPlayingNotification).toBe(true);
+  });
+
+  test('are removed when the video is unloaded', async () => {
+    await (await createBackgroundPlayer()).unload();
+
+    expect(expoVideo.player.showNowPlayingNotification).toBe(false);
+  });
+
+  test('are removed when background playback is turned off', async () => {
+    (await createBackgroundPlayer()).setBackgroundPlayback(false);
+
+    expect(expoVideo.player.showNowPlayingNotification).toBe(false);
   });
 });
 

@@ -16,6 +16,7 @@ function createExpoPlayer() {
     seekTolerance: {},
     timeUpdateEventInterval: 0,
     keepScreenOnWhilePlaying: true,
+    showNowPlayingNotification: false,
     get currentTime() {
       return player.reportedSeconds;
     },
