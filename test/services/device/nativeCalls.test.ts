@@ -26,6 +26,26 @@ test('a PCM stream returns null after the end of the track', async () => {
   expect(await (await audioDecoder.openStream(PCM_REQUEST)).read(2)).toBeNull();
 });
 
+test('an interrupted PCM stream is reopened after the frames that were read', async () => {
+  nativeModule.readPcmStream
+    .mockResolvedValueOnce(new Uint8Array(4800 * 8))
+    .mockRejectedValueOnce(createNativeError('export_interrupted'))
+    .mockResolvedValueOnce(new Uint8Array(8));
+  const stream = await audioDecoder.openStream({ ...PCM_REQUEST, startMs: 1000 });
+
+  await stream.read(4800);
+  await stream.read(1);
+
+  expect(nativeModule.openPcmStream.mock.calls).toMatchObject([[{ startMs: 1000 }], [{ startMs: 1100 }]]);
+});
+
+test('a PCM stream that is interrupted again fails with audio_decode_failure', async () => {
+  nativeModule.readPcmStream.mockRejectedValue(createNativeError('export_interrupted'));
+  const stream = await audioDecoder.openStream(PCM_REQUEST);
+
+  await expect(stream.read(1)).rejects.toMatchObject({ code: 'audio_decode_failure' });
+});
+
 test('an uncoded decoder failure becomes audio_decode_failure', async () => {
   nativeModule.openPcmStream.mockRejectedValue(new Error('codec died'));
 
