@@ -46,6 +46,31 @@ export interface Phone {
   close(): Promise<void>;
 }
 
+/** Returns a function that waits until no short call has been pending for `IDLE_INTERVAL_MS`. */
+function watchRequests(page: Page): () => Promise<void> {
+  const pendingRequests = new Set<Request>();
+  let finishedCount = 0;
+
+  function finishRequest(request: Request): void {
+    if (pendingRequests.delete(request)) finishedCount += 1;
+  }
+
+  page.on('request', (request) => SHORT_CALL_PATTERN.test(request.url()) && pendingRequests.add(request));
+  page.on('requestfinished', finishRequest);
+  page.on('requestfailed', finishRequest);
+
+  return async () => {
+    const deadlineMs = Date.now() + ACTION_TIMEOUT_MS;
+    let previousCount: number;
+    do {
+      previousCount = finishedCount;
+      await page.waitForTimeout(IDLE_INTERVAL_MS);
+      // Yields until the page has finished rendering, which may start further calls.
+      await page.evaluate('new Promise(requestAnimationFrame)');
+    } while ((pendingRequests.size > 0 || finishedCount > previousCount) && Date.now() < deadlineMs);
+  };
+}
+
 export async function openPhone(browser: Browser, options: PhoneOptions = {}): Promise<Phone> {
   const { previewUrl = DEFAULT_PREVIEW_URL, screen = 'portrait', colorScheme, deviceScaleFactor } = options;
   const context = await browser.newContext({ colorScheme, deviceScaleFactor, hasTouch: true });
@@ -62,24 +87,7 @@ export async function openPhone(browser: Browser, options: PhoneOptions = {}): P
     if (isProblem && !message.text().startsWith(BROWSER_ONLY_WARNING)) problems.push(message.text());
   });
 
-  const pendingRequests = new Set<Request>();
-  let requestCount = 0;
-  page.on('request', (request) => {
-    if (!SHORT_CALL_PATTERN.test(request.url())) return;
-    pendingRequests.add(request);
-    requestCount += 1;
-  });
-  page.on('requestfinished', (request) => pendingRequests.delete(request));
-  page.on('requestfailed', (request) => pendingRequests.delete(request));
-
-  async function waitUntilIdle(): Promise<void> {
-    const deadlineMs = Date.now() + ACTION_TIMEOUT_MS;
-    let previousCount: number;
-    do {
-      previousCount = requestCount;
-      await page.waitForTimeout(IDLE_INTERVAL_MS);
-    } while ((pendingRequests.size > 0 || requestCount > previousCount) && Date.now() < deadlineMs);
-  }
+  const waitUntilIdle = watchRequests(page);
 
   async function setScreen(name: ScreenName): Promise<void> {
     const { insets, ...size } = SCREENS[name];
