@@ -4,9 +4,12 @@ import { useEffect } from 'react';
 import { useStores } from '@/contexts/StoresContext';
 
 const AUTO_HIDE_TIMEOUT_MS = 3_500;
+/** Outlasts the brief stop of a loop that restarts at the very end of the video. */
+const PAUSE_REVEAL_DELAY_MS = 300;
 
+/** Hides the controls during playback, and brings them back on any pause, such as one for a call. */
 export function useControlsAutoHide(): void {
-  const { controls, transport } = useStores().playback;
+  const { controls, gestures, transport } = useStores().playback;
   const interactionCount = useSelector(controls.interactionCount$);
   const canHide = useSelector(
     () =>
@@ -14,6 +17,15 @@ export function useControlsAutoHide(): void {
       !controls.isDragging$.get() &&
       !controls.isPinned$.get(),
   );
+  const isPaused = useSelector(
+    () => !transport.isPlaying$.get() && gestures.indicator$.get()?.kind !== 'scrub',
+  );
+
+  useEffect(() => {
+    if (!isPaused) return;
+    const timeout = setTimeout(controls.show, PAUSE_REVEAL_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [controls, isPaused]);
 
   useEffect(() => {
     if (!canHide) return;

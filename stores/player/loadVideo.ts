@@ -61,8 +61,6 @@ export async function loadVideo(
   options: Required<PrepareOptions>,
 ): Promise<LoadedFile | null> {
   const { player, services } = context;
-  if (video.isCloudOnly) throw new FileError('cloud_only', `videoId=${video.id} is not on the device`);
-
   const [probeResult, artworkUri] = await Promise.all([
     probeVideo(context, video),
     loadArtworkUri(context, video),

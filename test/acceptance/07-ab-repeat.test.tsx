@@ -1,11 +1,10 @@
-import { advancePlayback } from '@/test/support/player';
+import { advancePlayback, openPanel } from '@/test/support/player';
 import { playVideo, pressControl, renderApp } from '@/test/support/renderApp';
 
 test('playback loops between A at 0:10 and B at 0:20', async () => {
   const { player } = await renderApp();
   await playVideo();
-  await pressControl('Playback menu');
-  await pressControl('A-B repeat: Off');
+  await openPanel('A-B repeat: Off');
   advancePlayback(player, 10_000);
   await pressControl('Set A');
   advancePlayback(player, 10_000);

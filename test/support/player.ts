@@ -14,6 +14,16 @@ export function advancePlayback(player: FakeVideoPlayer, elapsedMs: number) {
   act(() => player.advance(elapsedMs));
 }
 
+export async function waitForAutoHide() {
+  await runAndSettle(undefined, 3_500);
+  await runAndSettle();
+}
+
+export async function openPanel(tileName: string) {
+  await pressControl('Playback menu');
+  await pressControl(tileName);
+}
+
 export async function exitPlayer() {
   await pressControl('Minimize player');
   await pressControl('Close player');

@@ -4,22 +4,13 @@ import { Profiler } from 'react';
 import { PlaybackMenu } from '@/components/player/panels/PlaybackMenu';
 import { FileError } from '@/lib/errors';
 import { FIRST_VIDEO, SECOND_VIDEO } from '@/test/stores/player/support';
-import { advancePlayback, pressSystemBack } from '@/test/support/player';
+import { advancePlayback, openPanel, pressSystemBack, waitForAutoHide } from '@/test/support/player';
 import { playVideo, pressControl, renderApp, runAndSettle } from '@/test/support/renderApp';
 
 import { LANDSCAPE, PORTRAIT, renderPlayer, setWindowSize } from './renderPlayer';
 
 const HIDDEN = { includeHiddenElements: true };
 const queryButton = (name: string) => screen.queryByRole('button', { name });
-const waitForAutoHide = async () => {
-  await runAndSettle(undefined, 3_500);
-  await runAndSettle();
-};
-
-async function openPanel(tileName: string) {
-  await pressControl('Playback menu');
-  await pressControl(tileName);
-}
 
 describe('controls', () => {
   test('skip 10 s each way', async () => {
@@ -48,10 +39,11 @@ describe('controls', () => {
     expect(queryButton('Pause')).toBeNull();
   });
 
-  test('stay while paused', async () => {
-    await renderPlayer();
-    await pressControl('Pause');
+  test('return and stay when the system pauses playback', async () => {
+    const { player } = await renderPlayer();
+    await waitForAutoHide();
 
+    await runAndSettle(player.pause);
     await waitForAutoHide();
 
     expect(queryButton('Play')).toBeOnTheScreen();
