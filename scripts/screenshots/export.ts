@@ -70,6 +70,10 @@ export const flows: ScreenshotFlow[] = [
       await relaunch({ permissionStatus: 'partial' });
       await pressControl(page, 'Projects');
       await capture('projects-no-access');
+
+      await relaunch({ permissionStatus: 'granted', deleted: 'Movies/The Lighthouse Keeper.mkv' });
+      await pressControl(page, 'Projects');
+      await capture('projects-missing');
     },
   },
 ];

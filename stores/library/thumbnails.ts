@@ -76,7 +76,8 @@ export function createThumbnailsStore({
         sourceUri: options.sourceUri ?? video.uri,
         positionMs: options.positionMs ?? Math.round(video.durationMs * POSTER_POSITION_RATIO),
         maxSizePx: options.maxSizePx ?? POSTER_SIZE_PX,
-        isExact: options.isExact ?? false,
+        // Encoders put keyframes on fades from black, so the nearest keyframe often makes a black poster.
+        isExact: options.isExact ?? options.positionMs === undefined,
         colorMatrix: options.colorMatrix ?? null,
         outputUri,
       });
