@@ -40,6 +40,8 @@ const EXPECTED_INFO_PLIST_STRINGS = [
   '<key>NSPhotoLibraryUsageDescription</key>',
   '<key>NSPhotoLibraryAddUsageDescription</key>',
   '<key>UIFileSharingEnabled</key>',
+  // An app that is built with the iOS 27 SDK aborts at launch without it.
+  '<key>UIApplicationSceneManifest</key>',
   '<string>audio</string>',
   '<string>org.matroska.mkv</string>',
 ];
