@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { getFadeGain, SLEEP_EXTENSION_MINUTES, type SleepChoice } from '@/lib/player/sleepTimer';
 import type { Clock } from '@/services/system';
