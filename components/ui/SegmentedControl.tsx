@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { borderWidths, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
+import { borderWidths, radii, TOUCH_TARGET } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderWidth: borderWidths.control,
     borderRadius: radii.control,
   },
-  segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 2 },
   divided: { borderLeftWidth: borderWidths.control },
   label: { textAlign: 'center' },
 });
