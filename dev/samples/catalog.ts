@@ -56,7 +56,7 @@ export const SAMPLES: Sample[] = [
     ageHours: 1,
     durationS: 60,
     scene: canyonScene,
-    loop: { width: 1920, height: 1080, frameRate: 30, durationS: 8 },
+    loop: { width: 1920, height: 1080, frameRate: 30, durationS: 9 },
     encoding: 'h264',
     audioTracks: [GUITAR],
   },
