@@ -7,9 +7,9 @@ import { App } from '@/app/App';
 import { createPreviewServices } from './standIns';
 import { addFallbackFonts } from './standIns/fallbackFonts';
 import { parseScenario } from './standIns/scenario';
-import { addCurrentlyFocusedInput } from './standIns/textInputState';
+import { addTextInputPolyfills } from './standIns/textInputPolyfills';
 
-addCurrentlyFocusedInput();
+addTextInputPolyfills();
 addFallbackFonts();
 const services = createPreviewServices(parseScenario(location.search));
 
