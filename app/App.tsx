@@ -4,7 +4,7 @@ import { Archivo_700Bold_Italic } from '@expo-google-fonts/archivo/700Bold_Itali
 import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
 import { Archivo_900Black_Italic } from '@expo-google-fonts/archivo/900Black_Italic';
 import { useFonts } from 'expo-font';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
@@ -16,7 +16,7 @@ import { fonts } from '@/constants/theme';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { StoresContext } from '@/contexts/StoresContext';
 import type { Services } from '@/services';
-import { createStores } from '@/stores';
+import type { Stores } from '@/stores';
 
 import { RootNavigator } from './RootNavigator';
 import { Startup } from './Startup';
@@ -29,8 +29,13 @@ const FONT_SOURCES = {
   [fonts.blackItalic]: Archivo_900Black_Italic,
 };
 
-export function App({ services }: { services: Services }): ReactNode {
-  const [stores] = useState(() => createStores(services));
+interface AppProps {
+  services: Services;
+  /** One set for the life of the JavaScript runtime, because Android remounts the app while playback or an export goes on. */
+  stores: Stores;
+}
+
+export function App({ services, stores }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 

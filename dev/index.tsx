@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
+import { createStores } from '@/stores';
 
 import { createPreviewServices } from './standIns';
 import { addFallbackFonts } from './standIns/fallbackFonts';
@@ -12,5 +13,6 @@ import { addTextInputPolyfills } from './standIns/textInputPolyfills';
 addTextInputPolyfills();
 addFallbackFonts();
 const services = createPreviewServices(parseScenario(location.search));
+const stores = createStores(services);
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} stores={stores} />);

@@ -39,13 +39,17 @@ export function createCoreStores(services: Services): CoreStores {
   };
   const library = createLibraryStore(services, userDataStores);
 
-  persistence.hasSaveFailed$.onChange(({ value: hasSaveFailed }) => {
-    if (!hasSaveFailed) return;
+  function reportFailedSave(): void {
+    if (!persistence.hasSaveFailed$.peek()) return;
     notifications.show("Your changes couldn't be saved. Free up some space.", {
       label: 'Retry',
-      onPress: () => void persistence.flush(),
+      onPress: () => void persistence.flush().then(reportFailedSave),
     });
-  });
+  }
+
+  persistence.hasSaveFailed$.onChange(reportFailedSave);
+  // The user may have freed space while away, and the system may end the process once the app is left.
+  services.lifecycle.addForegroundListener(() => void persistence.flush());
 
   return {
     ...userDataStores,

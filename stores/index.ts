@@ -20,7 +20,7 @@ export interface Stores extends CoreStores {
 export function createStores(services: Services): Stores {
   const coreStores = createCoreStores(services);
   const playback = createPlaybackStore(services, coreStores);
-  const exportsStore = createExportsStore(services, coreStores);
+  const exportsStore = createExportsStore(services, { ...coreStores, playback });
   const audioTracks = createAudioTracksStore({ ...coreStores, playback });
   return {
     ...coreStores,
@@ -33,9 +33,25 @@ export function createStores(services: Services): Stores {
   };
 }
 
-/** Rejects when stored data cannot be read. Nothing has been written then, and the call can be repeated. */
-export async function startStores({ exports, library, persistence, playback }: Stores): Promise<void> {
+const startupsByStores = new WeakMap<Stores, Promise<void>>();
+
+async function runStartup({ exports, library, persistence, playback }: Stores): Promise<void> {
   await persistence.load();
   playback.start();
   await Promise.all([library.start(), exports.recoverInterruptedExports()]);
+}
+
+/**
+ * Starts `stores` once, however often it is called. Rejects when stored data cannot be read: nothing has been
+ * written then, and the next call tries again.
+ */
+export function startStores(stores: Stores): Promise<void> {
+  const startup =
+    startupsByStores.get(stores) ??
+    runStartup(stores).catch((error: unknown) => {
+      startupsByStores.delete(stores);
+      throw error;
+    });
+  startupsByStores.set(stores, startup);
+  return startup;
 }

@@ -19,7 +19,7 @@ export async function runSystemDialog<Result>(showDialog: () => Promise<Result>)
 }
 
 export function createLifecycle(): AppLifecycle {
-  let isLaunchUriDelivered = false;
+  let lastLaunchUri: string | null = null;
   return {
     addForegroundListener(listener) {
       let wasForeground = AppState.currentState !== 'background';
@@ -38,18 +38,24 @@ export function createLifecycle(): AppLifecycle {
         if (uri && FILE_URI_PATTERN.test(uri)) listener(uri);
       }
 
-      const subscription = Linking.addEventListener('url', ({ url }) => deliverUri(url));
-      ignoreFailure(
-        Linking.getInitialURL().then((uri) => {
-          // The launch URI stays set for the life of the process, and must not reopen on a remount.
-          if (!isSubscribed || isLaunchUriDelivered) return;
-          isLaunchUriDelivered = true;
-          deliverUri(uri);
+      /** The launch URI stays set for the life of an activity, and Android starts new ones in a running process. */
+      async function deliverNewLaunchUri(): Promise<void> {
+        const uri = await Linking.getInitialURL();
+        if (!isSubscribed || uri === lastLaunchUri) return;
+        lastLaunchUri = uri;
+        deliverUri(uri);
+      }
+
+      const subscriptions = [
+        Linking.addEventListener('url', ({ url }) => deliverUri(url)),
+        AppState.addEventListener('change', (state) => {
+          if (state === 'active') ignoreFailure(deliverNewLaunchUri());
         }),
-      );
+      ];
+      ignoreFailure(deliverNewLaunchUri());
       return () => {
         isSubscribed = false;
-        subscription.remove();
+        for (const subscription of subscriptions) subscription.remove();
       };
     },
   };

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import { createStores } from '@/stores';
 import { createFakeServices, type FakeServices, type FakeServicesOptions } from '@/test/fakes/services';
 
 import { flushPromises } from './stores';
@@ -17,7 +18,7 @@ export async function runAndSettle(action: () => unknown = () => {}, elapsedMs =
 }
 
 export async function renderAppWith(services: FakeServices) {
-  render(<App services={services} />);
+  render(<App services={services} stores={createStores(services)} />);
   await runAndSettle();
   await runAndSettle();
   return { services, player: services.videoPlayer.getPlayer('main') };

@@ -154,6 +154,18 @@ describe('lifecycle', () => {
     expect(listener.mock.calls).toEqual([['content://files/1']]);
   });
 
+  test('delivers the launch file of a new Android activity in the running process', async () => {
+    reactNative.Linking.getInitialURL.mockResolvedValue('content://files/1');
+    const listener = jest.fn();
+    createLifecycle().addOpenFileListener(listener);
+    await setAppState('active');
+
+    reactNative.Linking.getInitialURL.mockResolvedValue('content://files/2');
+    await setAppState('active');
+
+    expect(listener.mock.calls).toEqual([['content://files/1'], ['content://files/2']]);
+  });
+
   test('delivers file URIs only', () => {
     reactNative.Linking.getInitialURL.mockResolvedValue(null);
     const listener = jest.fn();
