@@ -1,5 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const BASE_LETTERS: Record<string, string> = {
+/** Letters that Unicode does not decompose, and the curly quotes that the iOS keyboard types for straight ones. */
+const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -8,19 +9,22 @@ const BASE_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
 };
-/** Letters that Unicode does not decompose into a base letter and a mark. */
-const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 /** No file name contains it. */
 const SEPARATOR = '\0';
 
-/** Removes case and accents. */
+/** Removes case and accents, and straightens quotes. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
-    .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter]);
+    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character]);
 }
 
 /** Transforms all texts in one call, because Hermes on Android crosses into Java for each Unicode operation. */

@@ -10,6 +10,7 @@ const MISSING_RETENTION_DAYS = 30;
 export const trackedVideoSchema = v.object({
   videoId: v.string(),
   uri: v.string(),
+  fileName: v.string(),
   sizeBytes: v.number(),
   durationMs: v.number(),
   dateModified: v.string(),
@@ -19,19 +20,30 @@ export const trackedVideoSchema = v.object({
 
 export type TrackedVideo = v.InferOutput<typeof trackedVideoSchema>;
 
-export function createTrackedVideo({
-  id,
-  uri,
-  sizeBytes,
-  durationMs,
-  dateModified,
-}: VideoItem): TrackedVideo {
-  return { videoId: id, uri, sizeBytes, durationMs, dateModified };
+/** A size or duration of 0 means that it is not known yet, and leaves the one of `previous`. */
+export function createTrackedVideo(video: VideoItem, previous?: TrackedVideo): TrackedVideo {
+  return {
+    videoId: video.id,
+    uri: video.uri,
+    fileName: video.fileName,
+    sizeBytes: video.sizeBytes || (previous?.sizeBytes ?? 0),
+    durationMs: video.durationMs || (previous?.durationMs ?? 0),
+    dateModified: video.dateModified,
+  };
+}
+
+/** True when `previous` did not list the video, or listed it before the system had indexed it. */
+function isNewlyIndexed(video: VideoItem, previous: LibrarySnapshot): boolean {
+  const previousVideo = previous.videosById.get(video.id);
+  return (
+    !previousVideo || (previousVideo !== video && !(previousVideo.sizeBytes && previousVideo.durationMs))
+  );
 }
 
 /**
  * Finds the file that a missing video became, among the videos of its size. Size and duration alone are not proof,
- * because dash cameras write many files that agree in both: the date must agree too, or the only such file be new.
+ * because dash cameras write many files that agree in both: the date or the file name must agree too, or the only
+ * such file be new.
  */
 export function findMovedVideo(
   missingVideo: TrackedVideo,
@@ -40,12 +52,14 @@ export function findMovedVideo(
 ): VideoItem | undefined {
   if (missingVideo.sizeBytes === 0) return undefined;
   const candidates = sameSizeVideos.filter((video) => video.durationMs === missingVideo.durationMs);
-  const isOnlyCandidateNew = candidates.length === 1 && !previous.videosById.has(candidates[0].id);
-  return isOnlyCandidateNew
-    ? candidates[0]
-    : candidates.find((video) => video.dateModified === missingVideo.dateModified);
+  if (candidates.length === 1 && isNewlyIndexed(candidates[0], previous)) return candidates[0];
+  return (
+    candidates.find((video) => video.dateModified === missingVideo.dateModified) ??
+    candidates.find((video) => video.fileName === missingVideo.fileName)
+  );
 }
 
-export function isRetentionOver({ missingSince }: TrackedVideo, nowMs: number): boolean {
-  return missingSince !== undefined && differenceInDays(nowMs, missingSince) >= MISSING_RETENTION_DAYS;
+/** `since` is an ISO 8601 timestamp. */
+export function isRetentionOver(since: string, nowMs: number): boolean {
+  return differenceInDays(nowMs, since) >= MISSING_RETENTION_DAYS;
 }

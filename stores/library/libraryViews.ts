@@ -1,4 +1,5 @@
 import { createFolderRows, type FolderRow } from '@/lib/library/folderRows';
+import { getFolderIds } from '@/lib/library/folders';
 import { createSearch, type Search } from '@/lib/library/search';
 import type { LibrarySnapshot } from '@/lib/library/snapshot';
 import { applySortOrder } from '@/lib/library/sort';
@@ -17,7 +18,11 @@ export interface LibraryViews {
 }
 
 function createVideoSearch(videos: VideoItem[], { foldersById }: LibrarySnapshot): Search<VideoItem> {
-  return createSearch(videos, (video) => `${video.title} ${foldersById.get(video.folderId)?.name ?? ''}`);
+  const getFolderName = (folderId: string): string => foldersById.get(folderId)?.name ?? '';
+  return createSearch(
+    videos,
+    (video) => `${video.title} ${getFolderIds(video).map(getFolderName).join(' ')}`,
+  );
 }
 
 export function createLibraryViews(

@@ -24,6 +24,8 @@ export interface ThumbnailsStore {
   getCachedUri(video: VideoItem, options?: ThumbnailOptions): string | null;
   /** Resolves with null when the frame cannot be decoded, or when `signal` aborts before the decoding starts. */
   loadUri(video: VideoItem, options?: ThumbnailOptions, signal?: AbortSignal): Promise<string | null>;
+  /** Makes the next `loadUri` decode again. The system may delete cached files at any time. */
+  invalidate(video: VideoItem, options?: ThumbnailOptions): void;
   clear(): Promise<void>;
 }
 
@@ -104,6 +106,7 @@ export function createThumbnailsStore({
 
   return {
     getCachedUri: (video, options = {}) => urisByFileName.get(getFileName(video, options)) ?? null,
+    invalidate: (video, options = {}) => void urisByFileName.delete(getFileName(video, options)),
 
     async loadUri(video, options = {}, signal) {
       await (indexing ??= indexFiles());

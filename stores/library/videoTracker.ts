@@ -55,15 +55,26 @@ export function createVideoTracker(stores: UserDataStores, clock: Clock): VideoT
         ...trackedVideo,
         missingSince: new Date(nowMs).toISOString(),
       });
-    } else if (isRetentionOver(trackedVideo, nowMs)) {
+    } else if (isRetentionOver(trackedVideo.missingSince, nowMs)) {
       watchHistory.removePlaybackStates([trackedVideo.videoId]);
     }
   }
 
   function updatePresentVideo(trackedVideo: TrackedVideo, video: VideoItem): void {
-    const nextRecord = createTrackedVideo(video);
+    const nextRecord = createTrackedVideo(video, trackedVideo);
     if (JSON.stringify(nextRecord) !== JSON.stringify(trackedVideo))
       trackedVideos.setRecord(video.id, nextRecord);
+  }
+
+  /** A file that another app opened is in no scan, so its position expires by the time of its last play. */
+  function pruneUntrackedPositions({ videosById }: LibrarySnapshot): void {
+    const expiredStates = [...watchHistory.playbackStates$.peek().values()].filter(
+      ({ videoId, lastPlayedAt }) =>
+        !videosById.has(videoId) &&
+        !trackedVideos.getRecord(videoId) &&
+        isRetentionOver(lastPlayedAt, clock.getTimeMs()),
+    );
+    watchHistory.removePlaybackStates(expiredStates.map(({ videoId }) => videoId));
   }
 
   return {
@@ -78,6 +89,7 @@ export function createVideoTracker(stores: UserDataStores, clock: Clock): VideoT
     },
 
     reconcile(previous, current) {
+      pruneUntrackedPositions(current);
       const missingVideos: TrackedVideo[] = [];
       for (const trackedVideo of trackedVideos.records$.peek().values()) {
         const video = current.videosById.get(trackedVideo.videoId);

@@ -15,6 +15,13 @@ test.each([
   expect(createTitleSearch()(query)).toEqual([expected]);
 });
 
+test.each([
+  ["grandma's", 'Grandma’s garden'],
+  ['grandma’s', "Grandma's garden"],
+])('query "%s" finds "%s" with the other apostrophe', (query, title) => {
+  expect(createSearch([title], (text) => text)(query)).toEqual([title]);
+});
+
 test('treats pattern characters as plain text', () => {
   expect(createTitleSearch()('.*')).toEqual([]);
 });

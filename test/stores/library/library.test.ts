@@ -141,3 +141,10 @@ test('search matches the folder name', async () => {
       .map((video) => video.title),
   ).toEqual(['Pier']);
 });
+
+test('search matches the name of every album that lists a video', async () => {
+  const video = { ...PIER, otherFolderIds: ['Downloads'] };
+  const { stores } = await createTestStores({ videos: [CANYON, video] });
+
+  expect(stores.libraryViews.getSearch()('downl')).toEqual([video]);
+});

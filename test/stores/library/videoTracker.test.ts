@@ -105,3 +105,45 @@ test.each(['partial', 'denied'] as const)(
     expect(getPositionMs(ORIGINAL)).toBe(200_000);
   },
 );
+
+test('a file that is copied with a new date and then deleted keeps its position', async () => {
+  const { rescan, getPositionMs } = await createUserData();
+  const copy = { ...MOVED, fileName: ORIGINAL.fileName, dateModified: '2027-03-15T00:00:00.000Z' };
+  await rescan([ORIGINAL, copy]);
+
+  await rescan([copy]);
+
+  expect(getPositionMs(copy)).toBe(200_000);
+});
+
+test('a moved file whose size arrives in a later scan keeps its position', async () => {
+  const { rescan, getPositionMs } = await createUserData();
+  const moved = { ...MOVED, dateModified: '2027-03-15T00:00:00.000Z' };
+  await rescan([{ ...moved, sizeBytes: 0 }]);
+
+  await rescan([moved]);
+
+  expect(getPositionMs(moved)).toBe(200_000);
+});
+
+test('a file that moves after a scan without its size keeps its position', async () => {
+  const { rescan, getPositionMs } = await createUserData();
+  await rescan([{ ...ORIGINAL, sizeBytes: 0 }]);
+
+  await rescan([MOVED]);
+
+  expect(getPositionMs(MOVED)).toBe(200_000);
+});
+
+test.each([
+  [29, 60_000],
+  [30, undefined],
+])('%i days after its last play, a file from another app has the position %s', async (dayCount, expected) => {
+  const { stores, rescan, getPositionMs } = await createUserData();
+  const attachment = createVideo({ title: 'Attachment' });
+  stores.watchHistory.savePosition(attachment.id, 60_000, 600_000);
+
+  await rescan([ORIGINAL], dayCount * DAY_MS);
+
+  expect(getPositionMs(attachment)).toBe(expected);
+});
