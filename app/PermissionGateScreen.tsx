@@ -11,7 +11,8 @@ import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useStores } from '@/contexts/StoresContext';
 
-const NARROW_WINDOW_WIDTH = 370;
+/** The window width in which the longer line of the headline fits at full size. */
+const FULL_HEADLINE_WIDTH = 370;
 const GUARANTEES: { icon: IconName; text: string }[] = [
   { icon: 'wifi-off', text: 'Nothing is ever uploaded' },
   { icon: 'shield-check', text: 'Your originals never change' },
@@ -22,17 +23,17 @@ export function PermissionGateScreen(): ReactNode {
   const { access } = useStores();
   const { bottom } = useSafeAreaInsets();
   const headlineStyle =
-    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? styles.narrowHeadline : styles.headline;
+    useWindowDimensions().width < FULL_HEADLINE_WIDTH ? styles.narrowHeadline : styles.headline;
 
   return (
     <Screen>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.sm }]}>
         <GateIllustration />
         <View accessible role="heading">
-          <Text variant="screenTitle" style={headlineStyle}>
+          <Text variant="screenTitle" maxFontSizeMultiplier={1} style={headlineStyle}>
             Your videos.
           </Text>
-          <Text variant="screenTitle" color="primaryText" style={headlineStyle}>
+          <Text variant="screenTitle" maxFontSizeMultiplier={1} color="primaryText" style={headlineStyle}>
             On your phone.
           </Text>
         </View>

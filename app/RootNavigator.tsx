@@ -4,10 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PaperProvider, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { VideoActionsProvider } from '@/components/library/VideoActionsProvider';
 import { PlayerLayer } from '@/components/player/PlayerLayer';
+import { ModalHost } from '@/components/ui/ModalHost';
 import { NotificationBar } from '@/components/ui/NotificationBar';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
@@ -16,13 +17,12 @@ import { useMiniPlayerInset } from '@/hooks/useMiniPlayerInset';
 
 import { EditorScreen } from './EditorScreen';
 import { FolderScreen } from './FolderScreen';
+import { HomeScreen } from './HomeScreen';
 import { LicensesScreen } from './LicensesScreen';
-import { PermissionGateScreen } from './PermissionGateScreen';
 import { ProjectsScreen } from './ProjectsScreen';
 import type { RootStackParamList } from './routes';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
-import { TabNavigator } from './tabs/TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -49,15 +49,13 @@ export function RootNavigator(): ReactNode {
       onStateChange={(state) => setStackDepth(state?.index ?? 0)}
     >
       <StatusBar style="auto" />
-      <PaperProvider theme={theme}>
-        <View aria-hidden={isPlayerFull} style={styles.navigator}>
+      <ModalHost>
+        <View collapsable={false} aria-hidden={isPlayerFull} style={styles.navigator}>
           <VideoActionsProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              {isGateVisible ? (
-                <Stack.Screen name="PermissionGate" component={PermissionGateScreen} />
-              ) : (
+              <Stack.Screen name="Home" component={HomeScreen} />
+              {!isGateVisible && (
                 <>
-                  <Stack.Screen name="Tabs" component={TabNavigator} />
                   <Stack.Screen name="Folder" component={FolderScreen} />
                   <Stack.Screen name="Search" component={SearchScreen} />
                   <Stack.Screen name="Projects" component={ProjectsScreen} />
@@ -74,7 +72,7 @@ export function RootNavigator(): ReactNode {
         <NotificationBar
           bottomOffset={isPlayerFull ? 0 : miniPlayerInset + (hasTabBar ? TAB_BAR_HEIGHT : 0)}
         />
-      </PaperProvider>
+      </ModalHost>
     </NavigationContainer>
   );
 }

@@ -4,8 +4,7 @@ import type { Recipe } from '@/lib/editor/recipe';
 import type { VideoItem } from '@/lib/library/types';
 
 export type RootStackParamList = {
-  PermissionGate: undefined;
-  Tabs: undefined;
+  Home: undefined;
   Folder: { folderId: string };
   Search: undefined;
   Settings: undefined;

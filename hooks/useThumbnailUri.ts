@@ -5,12 +5,22 @@ import { getCacheKey } from '@/lib/library/cacheKey';
 import type { VideoItem } from '@/lib/library/types';
 import type { ThumbnailOptions } from '@/stores/library/thumbnails';
 
-/** Undefined while the thumbnail loads, and null when the frame cannot be decoded. */
-export function useThumbnailUri(video: VideoItem, options?: ThumbnailOptions): string | null | undefined {
+/**
+ * Undefined while the thumbnail loads, and null when the frame cannot be decoded. Setting `isUnreadable` decodes
+ * the frame again, for a file that was deleted since it was cached.
+ */
+export function useThumbnailUri(
+  video: VideoItem,
+  options?: ThumbnailOptions,
+  isUnreadable = false,
+): string | null | undefined {
   const { thumbnails } = useStores();
   const [result, setResult] = useState<{ requestKey: string; uri: string | null }>();
-  const requestKey = getCacheKey(video) + JSON.stringify(options);
-  const loadUri = useEffectEvent((signal: AbortSignal) => thumbnails.loadUri(video, options, signal));
+  const requestKey = JSON.stringify([getCacheKey(video), options, isUnreadable]);
+  const loadUri = useEffectEvent((signal: AbortSignal) => {
+    if (isUnreadable) thumbnails.invalidate(video, options);
+    return thumbnails.loadUri(video, options, signal);
+  });
 
   useEffect(() => {
     const controller = new AbortController();
@@ -20,7 +30,6 @@ export function useThumbnailUri(video: VideoItem, options?: ThumbnailOptions): s
     return () => controller.abort();
   }, [requestKey]);
 
-  return result?.requestKey === requestKey
-    ? result.uri
-    : (thumbnails.getCachedUri(video, options) ?? undefined);
+  if (result?.requestKey === requestKey) return result.uri;
+  return isUnreadable ? undefined : (thumbnails.getCachedUri(video, options) ?? undefined);
 }

@@ -1,5 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ContinueWatching } from '@/components/library/ContinueWatching';
 import { FolderListItem } from '@/components/library/FolderListItem';
@@ -8,6 +9,7 @@ import { LibraryList } from '@/components/library/LibraryList';
 import { ListHeading } from '@/components/library/ListHeading';
 import { NoVideosState } from '@/components/library/NoVideosState';
 import { TabScreen } from '@/components/library/TabScreen';
+import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { formatCount } from '@/utils/format';
 
@@ -26,9 +28,13 @@ export function FoldersScreen(): ReactNode {
             <ListHeading text={formatCount(rows.length, 'folder')} isSortable />
           </>
         }
-        ListFooterComponent={ImportButton}
+        ListFooterComponent={<ImportButton style={styles.importButton} />}
         emptyState={<NoVideosState />}
       />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  importButton: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

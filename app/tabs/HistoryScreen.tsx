@@ -34,7 +34,7 @@ export function HistoryScreen(): ReactNode {
           <EmptyState
             icon="history"
             title="Nothing watched yet"
-            message="Videos that you play will show up here, day by day."
+            message="Videos that you play will show up here, grouped by day."
           />
         }
       />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SCENE_SVGS } from '@/constants/scenes';
 import { borderWidths, createShadow, radii } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 const WIDTH = 350;
 const HEIGHT = 280;
@@ -34,16 +35,11 @@ const FRAMES = [
 /** Three stacked video frames, scaled to the height that the rest of the screen leaves. */
 export function GateIllustration(): ReactNode {
   const colors = useColors();
-  const [scale, setScale] = useState(0);
+  const [areaSize, handleLayout] = useLayoutSize();
+  const scale = Math.min(areaSize.width / WIDTH, areaSize.height / HEIGHT, MAX_SCALE);
 
   return (
-    <View
-      aria-hidden
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setScale(Math.min(layout.width / WIDTH, layout.height / HEIGHT, MAX_SCALE))
-      }
-    >
+    <View aria-hidden style={styles.area} onLayout={handleLayout}>
       <View style={[styles.canvas, { transform: [{ scale }] }]}>
         {FRAMES.map(({ scene, shadowColor, rotate, bounds }) => (
           <View

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useStores } from '@/contexts/StoresContext';
 
-export function ImportButton(): ReactNode {
+export function ImportButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { mediaStore } = useServices();
   const { access } = useStores();
   if (!mediaStore.supportsImport) return null;
@@ -16,11 +15,7 @@ export function ImportButton(): ReactNode {
       icon="tray-arrow-down"
       variant="secondary"
       onPress={access.importVideos}
-      style={styles.button}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginHorizontal: spacing.lg, marginTop: spacing.md },
-});

@@ -1,7 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -24,6 +24,8 @@ interface LibraryListProps<Item> extends Pick<
   emptyState: ReactNode;
   /** Keeps the empty state above the keyboard. */
   isEmptyStateAtTop?: boolean;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A list of library rows, with pull to refresh and the loading, failed and empty states. */
@@ -31,6 +33,7 @@ export function LibraryList<Item>({
   header,
   emptyState,
   isEmptyStateAtTop,
+  scrollResetKey,
   ...listProps
 }: LibraryListProps<Item>): ReactNode {
   const colors = useColors();
@@ -38,6 +41,9 @@ export function LibraryList<Item>({
   const paddingBottom = useListBottomPadding();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const [isPulled, setIsPulled] = useState(false);
   const libraryState = useSelector(() => {
     if (library.snapshot$.get().videos.length > 0) return 'ready';

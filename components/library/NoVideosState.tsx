@@ -1,24 +1,19 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useServices } from '@/contexts/ServicesContext';
+import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { hasAccess } from '@/stores/library/access';
 
+import { ImportButton } from './ImportButton';
+import { RescanButton } from './RescanButton';
+
 export function NoVideosState(): ReactNode {
-  const { mediaStore } = useServices();
   const { access, library } = useStores();
   const status = useSelector(library.permissionStatus$);
-  const importButton = mediaStore.supportsImport && (
-    <Button
-      label="Import from Files"
-      icon="tray-arrow-down"
-      variant="secondary"
-      onPress={access.importVideos}
-    />
-  );
 
   if (!hasAccess(status)) {
     const canRequest = status === 'undetermined';
@@ -28,14 +23,16 @@ export function NoVideosState(): ReactNode {
         title="No access to videos"
         message="Allow Offcut to see your videos. They never leave your phone."
       >
-        {canRequest && <Button label="Allow access" onPress={access.requestAccess} />}
-        <Button
-          label="Open settings"
-          icon="cog-outline"
-          variant={canRequest ? 'secondary' : 'primary'}
-          onPress={access.openSystemSettings}
-        />
-        {importButton}
+        <View style={styles.actions}>
+          {canRequest && <Button label="Allow access" onPress={access.requestAccess} />}
+          <Button
+            label="Open settings"
+            icon="cog-outline"
+            variant={canRequest ? 'secondary' : 'primary'}
+            onPress={access.openSystemSettings}
+          />
+          <ImportButton />
+        </View>
       </EmptyState>
     );
   }
@@ -49,8 +46,14 @@ export function NoVideosState(): ReactNode {
           : 'Videos that you record or download will show up here.'
       }
     >
-      <Button label="Rescan" icon="refresh" onPress={library.refresh} />
-      {importButton}
+      <View style={styles.actions}>
+        <RescanButton />
+        <ImportButton />
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.lg },
+});

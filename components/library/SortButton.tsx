@@ -27,6 +27,7 @@ export function SortButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectField(nextField: SortOrder['field']): void {
+    if (nextField === field) return;
     preferences.update({
       sortOrder: { field: nextField, direction: nextField === 'name' ? 'ascending' : 'descending' },
     });

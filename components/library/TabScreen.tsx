@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { LibraryNotices } from './LibraryNotices';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Screen>
       <View style={styles.header}>

@@ -18,39 +18,41 @@ type SheetName = 'actions' | 'info' | 'convert';
 export function VideoActionsProvider({ children }: { children: ReactNode }): ReactNode {
   const { haptics } = useServices();
   const { library } = useStores();
-  const [videoId, setVideoId] = useState('');
+  const [video, setVideo] = useState<VideoItem | null>(null);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const video = useSelector(() => library.getVideo(videoId));
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function openActions({ id }: VideoItem): void {
+  // Rows are also absent while a partial selection is checked again, so only a finished scan counts.
+  const isVideoGone = useSelector(
+    () => video !== null && library.hasScanned$.get() && library.getVideo(video.id) === undefined,
+  );
+  // A conversion reports a missing source itself, and its result stays usable without the source.
+  if (isVideoGone && (openSheet === 'actions' || openSheet === 'info')) closeSheet();
+
+  function openActions(selectedVideo: VideoItem): void {
     Keyboard.dismiss();
     haptics.trigger('impact');
-    setVideoId(id);
+    setVideo(selectedVideo);
     setOpenSheet('actions');
   }
-
-  const getSheetProps = (name: SheetName): { isOpen: boolean; onClose: () => void } => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet((current) => (current === name ? null : current)),
-  });
 
   return (
     <VideoActionsContext value={openActions}>
       {children}
       {video && (
         <>
-          <Sheet {...getSheetProps('actions')}>
+          <Sheet isOpen={openSheet === 'actions'} onClose={closeSheet}>
             <VideoActions
               video={video}
               onShowInfo={() => setOpenSheet('info')}
               onConvert={() => setOpenSheet('convert')}
-              onClose={() => setOpenSheet(null)}
+              onClose={closeSheet}
             />
           </Sheet>
-          <Sheet title="Video info" {...getSheetProps('info')}>
+          <Sheet title="Video info" isOpen={openSheet === 'info'} onClose={closeSheet}>
             <VideoInfo video={video} />
           </Sheet>
-          <ConvertSheet video={video} {...getSheetProps('convert')} />
+          <ConvertSheet video={video} isOpen={openSheet === 'convert'} onClose={closeSheet} />
         </>
       )}
     </VideoActionsContext>

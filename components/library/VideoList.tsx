@@ -21,7 +21,7 @@ export function VideoList({ name, videos, query, header, emptyState }: VideoList
   const queue = { name, videos };
   return (
     <LibraryList
-      key={query}
+      scrollResetKey={query}
       data={videos}
       keyExtractor={(video) => video.id}
       renderItem={({ item }) => <VideoListItem video={item} queue={queue} query={query} />}

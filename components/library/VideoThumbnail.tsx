@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +20,8 @@ interface VideoThumbnailProps {
 
 export function VideoThumbnail({ video, options, style, children }: VideoThumbnailProps): ReactNode {
   const colors = useColors();
-  const uri = useThumbnailUri(video, options);
+  const [unreadableVideoId, setUnreadableVideoId] = useState<string>();
+  const uri = useThumbnailUri(video, options, unreadableVideoId === video.id);
   return (
     <View
       style={[styles.frame, { borderColor: colors.outline, backgroundColor: colors.surfaceVariant }, style]}
@@ -32,6 +33,7 @@ export function VideoThumbnail({ video, options, style, children }: VideoThumbna
           cachePolicy="memory"
           contentFit="cover"
           accessible={false}
+          onError={() => setUnreadableVideoId(video.id)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,14 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Size } from '@/lib/media/types';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function useRowThumbnailSize(): Size {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH
-    ? { width: 104, height: 62 }
-    : { width: 128, height: 72 };
+  return useIsNarrowWindow() ? { width: 104, height: 62 } : { width: 128, height: 72 };
 }
 
 export const rowStyles = StyleSheet.create({

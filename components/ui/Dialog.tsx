@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { borderWidths, createShadow, radii, spacing } from '@/constants/theme';
+import { useModalRegistration } from '@/contexts/ModalCountContext';
 import { useColors } from '@/hooks/useColors';
 
 import { Button } from './Button';
@@ -29,6 +30,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactNode {
   const colors = useColors();
+  useModalRegistration(isOpen);
   if (!isOpen) return null;
   return (
     <Portal>

@@ -1,10 +1,17 @@
 import { useSelector } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { darkTheme } from '@/constants/paperTheme';
-import { borderWidths, darkColors, MAX_CONTENT_WIDTH, radii, typography } from '@/constants/theme';
+import {
+  borderWidths,
+  darkColors,
+  MAX_CONTENT_WIDTH,
+  radii,
+  TOUCH_TARGET,
+  typography,
+} from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 
 import { Text } from './Text';
@@ -15,6 +22,12 @@ const DURATION_MS = 6_000;
 export function NotificationBar({ bottomOffset }: { bottomOffset: number }): ReactNode {
   const { notifications } = useStores();
   const notification = useSelector(notifications.current$);
+
+  // The snackbar's live region exists only on Android.
+  useEffect(() => {
+    if (notification && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notification.text);
+  }, [notification]);
+
   if (!notification) return null;
 
   const { id, text, action } = notification;
@@ -50,5 +63,5 @@ const styles = StyleSheet.create({
     borderColor: darkColors.accent,
     borderRadius: radii.control,
   },
-  action: { minHeight: 44 },
+  action: { minHeight: TOUCH_TARGET },
 });

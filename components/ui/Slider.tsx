@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { borderWidths, DISABLED_OPACITY, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useColors } from '@/hooks/useColors';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { clamp, roundToStep } from '@/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
@@ -48,7 +49,7 @@ export function Slider(props: SliderProps): ReactNode {
   } = props;
   const colors = useColors();
   const { haptics } = useServices();
-  const [trackWidth, setTrackWidth] = useState(0);
+  const [{ width: trackWidth }, handleTrackLayout] = useLayoutSize();
   const getRatio = (target: number): number => (max > min ? clamp((target - min) / (max - min), 0, 1) : 0);
   const formatPercent = (ratio: number): DimensionValue => `${ratio * 100}%`;
 
@@ -67,6 +68,7 @@ export function Slider(props: SliderProps): ReactNode {
   }
 
   function adjustValue(direction: number): void {
+    if (isDisabled) return;
     changeValue(value + direction * Math.max(step, (max - min) / SCREEN_READER_STEP_COUNT));
     onCommit?.();
   }
@@ -98,10 +100,7 @@ export function Slider(props: SliderProps): ReactNode {
           aria-disabled={isDisabled}
           {...getAdjustableProps(label, formatValue(value), adjustValue)}
         >
-          <View
-            style={[styles.track, { backgroundColor: colors.outline }]}
-            onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-          >
+          <View style={[styles.track, { backgroundColor: colors.outline }]} onLayout={handleTrackLayout}>
             <View
               style={[
                 styles.fill,

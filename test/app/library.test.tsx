@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { RefreshControl } from 'react-native';
 
 import { createVideo } from '@/test/fakes/data';
-import { createFakeServices } from '@/test/fakes/services';
+import { createFakeServices, type FakeServicesOptions } from '@/test/fakes/services';
 import {
   pressControl,
   renderApp,
@@ -176,11 +177,22 @@ describe('rows', () => {
     expect(screen.getByText('In iCloud')).toBeOnTheScreen();
   });
 
+  test('a thumbnail whose file cannot be read is decoded again, once', async () => {
+    const { services } = await renderApp();
+    const failImage = () => runAndSettle(() => screen.UNSAFE_getByType(Image).props.onError());
+
+    await failImage();
+    await failImage();
+
+    expect(services.thumbnails.createThumbnail).toHaveBeenCalledTimes(2);
+  });
+
   test('the sort sheet sets the order', async () => {
     await renderApp({ videos });
     await pressControl(/^Sort by Date/);
 
     await pressControl('Size', 'radio');
+    await pressControl('Close');
     await pressControl('All videos', 'tab');
 
     expect(getRowTitles()).toEqual(['Canyon road', 'Café']);
@@ -193,6 +205,49 @@ describe('rows', () => {
     await pressControl('Import from Files');
 
     expect(screen.getByText('Imported 2 videos')).toBeOnTheScreen();
+  });
+});
+
+describe('sheets', () => {
+  async function openInfo(options?: FakeServicesOptions) {
+    const { services } = await renderApp(options);
+    await runVideoAction('Info');
+    return services;
+  }
+
+  test('an open sheet hides the screen behind it from screen readers', async () => {
+    await openInfo();
+
+    expect(screen.queryByRole('tab', { name: 'Folders' })).toBeNull();
+  });
+
+  test('a press on the backdrop returns to the screen', async () => {
+    await openInfo();
+
+    await pressControl('Close');
+
+    expect(screen.queryByText('Video info')).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Folders' })).toBeOnTheScreen();
+  });
+
+  test('a sheet stays open while a partial selection is checked again', async () => {
+    const services = await openInfo({ permissionStatus: 'partial', selectedIds: [CANYON.id] });
+    services.mediaStore.listVideos.mockReturnValue(new Promise(() => {}));
+
+    await runAndSettle(() => services.lifecycle.setForeground(true));
+
+    expect(screen.getByText('Video info')).toBeOnTheScreen();
+  });
+
+  test('the sheet of a deleted video does not reopen when the video is restored', async () => {
+    const services = await openInfo();
+    services.mediaStore.state.videos = [];
+    await runAndSettle(services.mediaStore.emitChange);
+
+    services.mediaStore.state.videos = [CANYON];
+    await runAndSettle(services.mediaStore.emitChange);
+
+    expect(screen.queryByText('Video info')).toBeNull();
   });
 });
 
