@@ -19,6 +19,7 @@ export function SubtitlePanel(): ReactNode {
   const { subtitles } = useStores();
   const { reader, track, encodings } = useSelector(subtitles.active$);
   const errorCode = useSelector(subtitles.errorCode$);
+  const isImporting = useSelector(subtitles.isImporting$);
   const errorText = errorCode && getErrorText(errorCode);
 
   return (
@@ -28,7 +29,7 @@ export function SubtitlePanel(): ReactNode {
       <View style={styles.action}>
         <ActionRow
           icon="file-plus-outline"
-          label="Open subtitle file"
+          label={isImporting ? 'Reading file…' : 'Open subtitle file'}
           color="primaryText"
           onPress={() => void subtitles.pickFile()}
         />

@@ -1,5 +1,6 @@
 import { type AssScript, DEFAULT_SCRIPT_HEIGHT, isTopAlignment, parseAssText } from './assText';
-import { parseTimestampMs, splitLines } from './cues';
+import { parseTimestampMs } from './cues';
+import { forEachLine } from './lines';
 import type { CueContent, UnparsedCue } from './types';
 
 const DEFAULT_EVENT_FIELDS = 'layer,start,end,style,name,marginl,marginr,marginv,effect,text'.split(',');
@@ -43,14 +44,14 @@ export function isAssText(text: string): boolean {
 }
 
 /** Parses an ASS or SSA file, or the header that Matroska stores for such a track. */
-export function parseAss(text: string): { script: AssScript; cues: UnparsedCue[] } {
+export async function parseAss(text: string): Promise<{ script: AssScript; cues: UnparsedCue[] }> {
   const script: AssScript = { stylesByName: new Map(), height: DEFAULT_SCRIPT_HEIGHT };
   const cues: (UnparsedCue | undefined)[] = [];
   let styleFields: string[] = [];
   let eventFields = DEFAULT_EVENT_FIELDS;
   let isLegacy = false;
 
-  for (const line of splitLines(text)) {
+  await forEachLine(text, (line) => {
     const colonIndex = line.indexOf(':');
     const key = (colonIndex < 0 ? line : line.slice(0, colonIndex)).trim().toLowerCase();
     const value = line.slice(colonIndex + 1);
@@ -66,7 +67,7 @@ export function parseAss(text: string): { script: AssScript; cues: UnparsedCue[]
       if (fieldNames.includes('text')) eventFields = fieldNames;
       else styleFields = fieldNames;
     }
-  }
+  });
   return { script, cues: cues.filter((cue) => cue !== undefined) };
 }
 

@@ -16,11 +16,6 @@ export function parseTimestampMs(text: string): number | undefined {
   return match[1] ? -timeMs : timeMs;
 }
 
-/** Also accepts the doubled carriage return that a second conversion to Windows line endings leaves. */
-export function splitLines(text: string): string[] {
-  return text.split(/\r{0,2}\n|[\r\u2028\u2029]/).map((line) => line.trim());
-}
-
 function collapseWhitespace(whitespace: string): string {
   return /[\r\n]/.test(whitespace) ? '\n' : ' ';
 }

@@ -1,6 +1,9 @@
 import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
+const BYTES_PER_TASK = 262_144;
 /** Detection takes time for every byte, and a few pages of dialogue settle it. */
 const SAMPLE_BYTES = 16_384;
 /** chardet's score for valid UTF-8 with few accents, which English prose in a legacy encoding would outscore. */
@@ -44,9 +47,18 @@ export function isEncoding(name: unknown): name is Encoding {
 
 export const ENCODINGS = Object.keys(ENCODING_NAMES).filter(isEncoding);
 
-export function detectEncoding(bytes: Uint8Array): Encoding {
+async function findNonAsciiIndex(bytes: Uint8Array): Promise<number> {
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_TASK) {
+    if (offset > 0) await yieldToEventLoop();
+    const index = bytes.subarray(offset, offset + BYTES_PER_TASK).findIndex((byte) => byte > 0x7f);
+    if (index >= 0) return offset + index;
+  }
+  return -1;
+}
+
+export async function detectEncoding(bytes: Uint8Array): Promise<Encoding> {
   // ASCII says nothing about the encoding, so the sample is the one around the first other byte.
-  const firstIndex = bytes.findIndex((byte) => byte > 0x7f);
+  const firstIndex = await findNonAsciiIndex(bytes);
   const startIndex = Math.max(firstIndex - SAMPLE_BYTES / 2, 0) & ~1;
   const matches = analyse(bytes.subarray(startIndex, startIndex + SAMPLE_BYTES));
   if (matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE))
@@ -56,4 +68,15 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
 
 export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
   return new TextDecoder(encoding).decode(bytes);
+}
+
+/** Like `decodeText`, in several tasks: on Hermes the decoder is JavaScript. */
+export async function decodeLongText(bytes: Uint8Array, encoding: Encoding): Promise<string> {
+  const decoder = new TextDecoder(encoding);
+  const parts: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_TASK) {
+    if (offset > 0) await yieldToEventLoop();
+    parts.push(decoder.decode(bytes.subarray(offset, offset + BYTES_PER_TASK), { stream: true }));
+  }
+  return parts.join('') + decoder.decode();
 }

@@ -27,7 +27,7 @@ function parseWebmCue(text: string): CueContent {
   return parseMarkup(lines.join('\n'), settings);
 }
 
-function createTextParser(track: MasterElement): TextParser | undefined {
+async function createTextParser(track: MasterElement): Promise<TextParser | undefined> {
   switch (describeSubtitleTrack(track).format) {
     case 'srt':
       return (text) => parseMarkup(text);
@@ -39,7 +39,7 @@ function createTextParser(track: MasterElement): TextParser | undefined {
       const privateData = track.getBytes(ID.CodecPrivate);
       const header =
         privateData && parseOptional(() => createDecompressor(track, 'privateData')?.(privateData));
-      const { script } = parseAss(header ? decodeUtf8(header) : '');
+      const { script } = await parseAss(header ? decodeUtf8(header) : '');
       return (text) => parseAssBlock(text, script);
     }
     default:
@@ -50,7 +50,7 @@ function createTextParser(track: MasterElement): TextParser | undefined {
 export async function openMatroskaCues(source: ByteSource, trackIndex: number): Promise<CueReader> {
   const segment = await readSegment(source);
   const track = getRequiredTrack(listTracks(segment, 'subtitle'), trackIndex);
-  const parseText = createTextParser(track);
+  const parseText = await createTextParser(track);
   const decompress = createDecompressor(track, 'frames');
   if (!parseText || !decompress) {
     throw new SubtitleError(

@@ -30,7 +30,7 @@ export async function readSubtitleCues(
   const isVideo = (await detectContainerFamily(source)) !== undefined;
   const reader = isVideo
     ? await openEmbeddedCues(source, trackIndex)
-    : getRequiredTrack([parseSubtitleFile(await readSubtitleBytes(source))], trackIndex);
+    : getRequiredTrack([await parseSubtitleFile(await readSubtitleBytes(source))], trackIndex).reader;
   const cues = await reader.readCues(ALL_TIME);
   return cues.map((cue) => ({ startMs: cue.startMs, endMs: cue.endMs, text: getCueText(cue) }));
 }

@@ -3,13 +3,19 @@ import type { ByteSource } from '@/lib/media/types';
 
 import { isAssText, parseAss } from './ass';
 import { createCue, isOverlapping, selectCues } from './cues';
-import { decodeText, detectEncoding, type Encoding } from './encodings';
+import { decodeLongText, detectEncoding, type Encoding } from './encodings';
 import { parseTimedText } from './timedText';
-import type { CueReader } from './types';
+import type { CueReader, UnparsedCue } from './types';
 
 export const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
 /** Null padding, terminal colour codes and DOS end-of-file marks, which a font would draw as boxes. */
 const CONTROL_CODES = /\x1b\[[\d;]{0,16}m|[\0-\x08\x0e-\x1f]/g;
+
+export interface ParsedSubtitleFile {
+  reader: CueReader;
+  /** `chosen` is the user's override. */
+  encodings: { detected: Encoding; chosen?: Encoding };
+}
 
 export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array> {
   if (source.sizeBytes > MAX_SUBTITLE_FILE_BYTES) {
@@ -21,16 +27,7 @@ export async function readSubtitleBytes(source: ByteSource): Promise<Uint8Array>
   return source.sizeBytes > 0 ? source.readRange(0, source.sizeBytes) : new Uint8Array(0);
 }
 
-/** Parses SRT, WebVTT, ASS or SSA, chosen by the content and not by the file's extension. */
-export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detectEncoding(bytes)): CueReader {
-  const text = decodeText(bytes, encoding).replace(CONTROL_CODES, '');
-  const cues = isAssText(text) ? parseAss(text).cues : parseTimedText(text);
-  if (!cues.some((cue) => createCue(cue, cue.parseContent()))) {
-    throw new SubtitleError(
-      'subtitle_without_cues',
-      `File of sizeBytes=${bytes.length} has no SRT, WebVTT or ASS cues in encoding=${encoding}`,
-    );
-  }
+function createCueReader(cues: UnparsedCue[]): CueReader {
   return {
     async readCues(range) {
       const overlappingCues = cues.filter((cue) => isOverlapping(cue, range));
@@ -40,4 +37,19 @@ export function parseSubtitleFile(bytes: Uint8Array, encoding: Encoding = detect
       );
     },
   };
+}
+
+/** Parses SRT, WebVTT, ASS or SSA, chosen by the content and not by the file's extension. */
+export async function parseSubtitleFile(bytes: Uint8Array, chosen?: Encoding): Promise<ParsedSubtitleFile> {
+  const detected = await detectEncoding(bytes);
+  const encoding = chosen ?? detected;
+  const text = (await decodeLongText(bytes, encoding)).replace(CONTROL_CODES, '');
+  const cues = isAssText(text) ? (await parseAss(text)).cues : await parseTimedText(text);
+  if (!cues.some((cue) => createCue(cue, cue.parseContent()))) {
+    throw new SubtitleError(
+      'subtitle_without_cues',
+      `File of sizeBytes=${bytes.length} has no SRT, WebVTT or ASS cues in encoding=${encoding}`,
+    );
+  }
+  return { reader: createCueReader(cues), encodings: { detected, chosen } };
 }

@@ -1,8 +1,7 @@
-import type { TimeRange } from '@/lib/media/types';
-
-import { parseTimestampMs, splitLines } from './cues';
+import { parseTimestampMs } from './cues';
+import { forEachLine } from './lines';
 import { parseMarkup } from './markup';
-import type { UnparsedCue } from './types';
+import type { CueContent, UnparsedCue } from './types';
 
 const TIMING_PATTERN =
   /^(-?\d[\d:,. ]{2,24}?)\s{0,40}(?:[-–—][-–— ]{0,3}>|→)\s{0,40}(-?\d(?:[\d:,.]|(?<=[:,]) ){2,24})(?:\s(.*))?$/;
@@ -13,22 +12,42 @@ const COUNTER_PATTERN = /^\d{1,9}$/;
 const WEBVTT_HEADER_PATTERN = /^\s*WEBVTT/;
 const WEBVTT_COMMENT_PATTERN = /^NOTE(\s|$)/;
 
-interface CueBlock {
-  range: TimeRange;
-  settings: string;
-  lines: string[];
+/** A class, so that the cues of a large file share one `parseContent` instead of holding a closure each. */
+class CueBlock implements UnparsedCue {
+  text = '';
+
+  constructor(
+    readonly startMs: number,
+    readonly endMs: number,
+    private readonly settings: string,
+  ) {}
+
+  addLine(line: string): void {
+    this.text = this.text ? `${this.text}\n${line}` : line;
+  }
+
+  parseContent(): CueContent {
+    return parseMarkup(this.text, this.settings);
+  }
 }
 
-function isTimingLine(line = ''): boolean {
-  return TIMING_PATTERN.test(line) || DAMAGED_TIMING_PATTERN.test(line);
+interface Line {
+  text: string;
+  timingMatch: RegExpExecArray | null;
+  /** True for a damaged timing line too. */
+  isTiming: boolean;
 }
 
-function parseTimingLine(line: string): CueBlock | undefined {
-  const match = TIMING_PATTERN.exec(line);
+function classifyLine(text: string): Line {
+  const timingMatch = TIMING_PATTERN.exec(text);
+  return { text, timingMatch, isTiming: timingMatch !== null || DAMAGED_TIMING_PATTERN.test(text) };
+}
+
+function parseTimingLine({ timingMatch: match }: Line): CueBlock | undefined {
   const startMs = match ? parseTimestampMs(match[1]) : undefined;
   const endMs = match ? parseTimestampMs(match[2]) : undefined;
   if (startMs === undefined || endMs === undefined) return undefined;
-  return { range: { startMs, endMs }, settings: match?.[3] ?? '', lines: [] };
+  return new CueBlock(startMs, endMs, match?.[3] ?? '');
 }
 
 interface LineContext {
@@ -56,34 +75,40 @@ function isWebVttMetadata(line: string, { followsBlankLine, precedesTiming, hasT
  * Parses SRT and WebVTT. Only a timing line starts a cue, so numbers and blank lines may be missing, and the text
  * under a damaged timing line is dropped instead of joining the cue before it.
  */
-export function parseTimedText(text: string): UnparsedCue[] {
+export async function parseTimedText(text: string): Promise<UnparsedCue[]> {
   const isWebVtt = WEBVTT_HEADER_PATTERN.test(text);
-  const lines = splitLines(text);
-  const timingFlags = lines.map(isTimingLine);
   const blocks: CueBlock[] = [];
   let openBlock: CueBlock | undefined;
   let previousCounter = NaN;
 
-  lines.forEach((line, index) => {
-    if (line === '') return;
-    if (timingFlags[index]) {
+  function handleLine(previous: Line, line: Line, next: Line): void {
+    if (line.text === '') return;
+    if (line.isTiming) {
       openBlock = parseTimingLine(line);
       if (openBlock) blocks.push(openBlock);
       return;
     }
     const context = {
-      followsBlankLine: !lines[index - 1],
-      precedesTiming: timingFlags[index + 1],
-      hasText: openBlock?.lines.length !== 0,
+      followsBlankLine: previous.text === '',
+      precedesTiming: next.isTiming,
+      hasText: openBlock?.text !== '',
     };
-    if (isCounter(line, context, previousCounter)) {
-      previousCounter = Number(line);
+    if (isCounter(line.text, context, previousCounter)) {
+      previousCounter = Number(line.text);
       openBlock = undefined;
-    } else if (isWebVtt && isWebVttMetadata(line, context)) openBlock = undefined;
-    else openBlock?.lines.push(line);
+    } else if (isWebVtt && isWebVttMetadata(line.text, context)) openBlock = undefined;
+    else openBlock?.addLine(line.text);
+  }
+
+  const blankLine = classifyLine('');
+  let previousLine = blankLine;
+  let currentLine = blankLine;
+  await forEachLine(text, (lineText) => {
+    const nextLine = classifyLine(lineText);
+    handleLine(previousLine, currentLine, nextLine);
+    previousLine = currentLine;
+    currentLine = nextLine;
   });
-  return blocks.map(({ range, lines: cueLines, settings }) => ({
-    ...range,
-    parseContent: () => parseMarkup(cueLines.join('\n'), settings),
-  }));
+  handleLine(previousLine, currentLine, blankLine);
+  return blocks;
 }

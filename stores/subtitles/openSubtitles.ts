@@ -8,9 +8,9 @@ import {
   SUBTITLES_OFF,
 } from '@/lib/subtitles/choice';
 import { getRequiredTrack } from '@/lib/subtitles/embeddedTrack';
-import { detectEncoding, type Encoding } from '@/lib/subtitles/encodings';
+import type { Encoding } from '@/lib/subtitles/encodings';
 import { openEmbeddedCues } from '@/lib/subtitles/readCues';
-import { parseSubtitleFile, readSubtitleBytes } from '@/lib/subtitles/subtitleFile';
+import { type ParsedSubtitleFile, parseSubtitleFile, readSubtitleBytes } from '@/lib/subtitles/subtitleFile';
 import type { CueReader } from '@/lib/subtitles/types';
 import { type FileSystemService, openByteSource } from '@/services/fileSystem';
 import type { VideoPlayer } from '@/services/videoPlayer';
@@ -22,8 +22,8 @@ export interface ActiveSubtitles {
   /** Null for Off, and for a `track` that the player draws itself. */
   reader: CueReader | null;
   track?: SubtitleTrackInfo;
-  /** For a file. `chosen` is the user's override. */
-  encodings?: { detected: Encoding; chosen?: Encoding };
+  /** For a file. */
+  encodings?: ParsedSubtitleFile['encodings'];
 }
 
 export const NO_SUBTITLES: ActiveSubtitles = { choice: SUBTITLES_OFF, reader: null };
@@ -56,6 +56,13 @@ async function openTrack(context: OpenContext, index: number): Promise<ActiveSub
   }
 }
 
+export function createFileSubtitles(
+  { kind, name }: Omit<SubtitleFile, 'uri'>,
+  parsedFile: ParsedSubtitleFile,
+): ActiveSubtitles {
+  return { choice: { kind, name }, language: getFileLanguage(name), ...parsedFile };
+}
+
 async function openFile(
   context: OpenContext,
   choice: SubtitleChoice,
@@ -64,13 +71,7 @@ async function openFile(
   const file = context.files.find((entry) => getChoiceKey(entry) === getChoiceKey(choice));
   if (!file) throw new FileError('file_not_found', `No subtitle file for choice=${getChoiceKey(choice)}`);
   const bytes = await readSubtitleBytes(await openByteSource(context.fileSystem, file.uri));
-  const detected = detectEncoding(bytes);
-  return {
-    choice,
-    language: getFileLanguage(file.name),
-    reader: parseSubtitleFile(bytes, chosen ?? detected),
-    encodings: { detected, chosen },
-  };
+  return createFileSubtitles(file, await parseSubtitleFile(bytes, chosen));
 }
 
 /** Prepares a choice for the overlay, or hands it to the player if only the player can draw it. */

@@ -1,7 +1,7 @@
 import { FileError } from '@/lib/errors';
 import type { VideoItem } from '@/lib/library/types';
 import { isSiblingSubtitle, type SubtitleFile } from '@/lib/subtitles/choice';
-import { parseSubtitleFile, readSubtitleBytes } from '@/lib/subtitles/subtitleFile';
+import { type ParsedSubtitleFile, parseSubtitleFile, readSubtitleBytes } from '@/lib/subtitles/subtitleFile';
 import type { Services } from '@/services';
 import { type FileEntry, openByteSource } from '@/services/fileSystem';
 import { hashText } from '@/utils/hash';
@@ -11,7 +11,7 @@ import type { SubtitleMemory } from './subtitleMemory';
 export interface SubtitleFiles {
   listFiles(video: VideoItem): Promise<SubtitleFile[]>;
   /** Keeps a copy as the video's picked file, in place of an earlier one. Rejects for a file without cues. */
-  importFile(video: VideoItem, entry: FileEntry): Promise<void>;
+  importFile(video: VideoItem, entry: FileEntry): Promise<ParsedSubtitleFile>;
 }
 
 export function createSubtitleFiles({ clock, fileSystem }: Services, memory: SubtitleMemory): SubtitleFiles {
@@ -53,12 +53,13 @@ export function createSubtitleFiles({ clock, fileSystem }: Services, memory: Sub
     async importFile(video, { name, uri }) {
       const bytes = await readSubtitleBytes(await openByteSource(fileSystem, uri));
       // A file without cues throws here, before it can replace a good one.
-      parseSubtitleFile(bytes);
+      const parsedFile = await parseSubtitleFile(bytes);
       const previousName = memory.getRecord(video.id).pickedFile?.storedName;
       const storedName = `${hashText([video.id, previousName, clock.getTimeMs()].join())}.txt`;
       await writeFile(getStoredUri(storedName), bytes);
       memory.updateRecord(video.id, { pickedFile: { name, storedName } });
       if (previousName) await fileSystem.deleteFile(getStoredUri(previousName));
+      return parsedFile;
     },
   };
 }

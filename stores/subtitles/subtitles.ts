@@ -15,11 +15,12 @@ import type { Services } from '@/services';
 import type { AudioTracksStore } from '@/stores/audio/audioTracks';
 import type { CoreStores } from '@/stores/coreStores';
 import type { LoadedVideo, PlaybackCore } from '@/stores/player/types';
+import { createVideoNotifications } from '@/stores/player/videoNotifications';
 import { createState, type ReadonlyState } from '@/stores/state';
 import { clamp } from '@/utils/math';
 
 import { createCueFeed } from './cueFeed';
-import { type ActiveSubtitles, NO_SUBTITLES, openSubtitles } from './openSubtitles';
+import { type ActiveSubtitles, createFileSubtitles, NO_SUBTITLES, openSubtitles } from './openSubtitles';
 import { createSubtitleFiles } from './subtitleFiles';
 import { createSubtitleMemory } from './subtitleMemory';
 
@@ -28,6 +29,8 @@ export interface SubtitlesStore {
   /** What plays. It changes only once a choice has been opened. */
   active$: ReadonlyState<ActiveSubtitles>;
   pendingChoice$: ReadonlyState<SubtitleChoice | null>;
+  /** True from the choice of a file in the picker until its cues are read. */
+  isImporting$: ReadonlyState<boolean>;
   errorCode$: ReadonlyState<ErrorCode | null>;
   files$: ReadonlyState<readonly SubtitleFile[]>;
   /** A positive delay shows cues later. */
@@ -40,17 +43,26 @@ export interface SubtitlesStore {
   setDelayMs(delayMs: number): void;
 }
 
+interface ChoiceRequest {
+  choice: SubtitleChoice;
+  encoding?: Encoding;
+  /** Set for a file that was just imported, which is not parsed again. */
+  openedSubtitles?: ActiveSubtitles;
+}
+
 export function createSubtitlesStore(
   services: Services,
   stores: CoreStores & { playback: PlaybackCore; audioTracks: AudioTracksStore },
 ): SubtitlesStore {
   const { fileSystem } = services;
-  const { audioTracks, notifications, persistence, playback } = stores;
+  const { audioTracks, persistence, playback } = stores;
+  const notifications = createVideoNotifications(stores.notifications, playback);
   const { player } = playback;
   const memory = createSubtitleMemory(persistence);
   const subtitleFiles = createSubtitleFiles(services, memory);
   const active$ = createState(NO_SUBTITLES);
   const pendingChoice$ = createState<SubtitleChoice | null>(null);
+  const isImporting$ = createState(false);
   const errorCode$ = createState<ErrorCode | null>(null);
   const files$ = createState<readonly SubtitleFile[]>([]);
   const delayMs$ = createState(0);
@@ -85,8 +97,7 @@ export function createSubtitlesStore(
 
   async function applyChoice(
     loadedVideo: LoadedVideo,
-    choice: SubtitleChoice,
-    encoding?: Encoding,
+    { choice, encoding, openedSubtitles }: ChoiceRequest,
   ): Promise<'applied' | 'failed' | 'superseded'> {
     requestCount += 1;
     const requestNumber = requestCount;
@@ -95,7 +106,7 @@ export function createSubtitlesStore(
     pendingChoice$.set(choice);
     try {
       const context = { fileSystem, player, loadedVideo, files: files$.peek(), isCurrent };
-      const subtitles = await openSubtitles(context, choice, encoding);
+      const subtitles = openedSubtitles ?? (await openSubtitles(context, choice, encoding));
       if (!isCurrent()) return 'superseded';
       activate(subtitles);
       return 'applied';
@@ -127,13 +138,14 @@ export function createSubtitlesStore(
         lastLanguage: memory.getLastLanguage(),
         audioLanguage: audioTracks.getLanguage(),
       });
-    const result = await applyChoice(loadedVideo, choice, record.encoding);
+    const result = await applyChoice(loadedVideo, { choice, encoding: record.encoding });
     if (result === 'failed') announceError(errorCode$.peek() ?? 'subtitle_unreadable');
   }
 
-  async function selectAndRemember(choice: SubtitleChoice, encoding?: Encoding): Promise<void> {
+  async function selectAndRemember(request: ChoiceRequest): Promise<void> {
+    const { choice, encoding } = request;
     const loadedVideo = playback.loadedVideo$.peek();
-    if (!loadedVideo || (await applyChoice(loadedVideo, choice, encoding)) !== 'applied') return;
+    if (!loadedVideo || (await applyChoice(loadedVideo, request)) !== 'applied') return;
     memory.updateRecord(loadedVideo.video.id, { choice, encoding });
     const language = choice.kind === 'off' ? 'off' : active$.peek().language;
     if (language) memory.setLastLanguage(language);
@@ -142,7 +154,7 @@ export function createSubtitlesStore(
   }
 
   async function setEncoding(encoding?: Encoding): Promise<void> {
-    await selectAndRemember(active$.peek().choice, encoding);
+    await selectAndRemember({ choice: active$.peek().choice, encoding });
     if (!encoding || errorCode$.peek() !== 'subtitle_without_cues') return;
     // The file is fine, and the panel's notice is out of view from the long list of encodings.
     errorCode$.set(null);
@@ -152,10 +164,14 @@ export function createSubtitlesStore(
   async function importPickedFile(loadedVideo: LoadedVideo): Promise<void> {
     const entry = await fileSystem.pickFile();
     if (!entry) return;
-    await subtitleFiles.importFile(loadedVideo.video, entry);
+    isImporting$.set(true);
+    const parsedFile = await subtitleFiles
+      .importFile(loadedVideo.video, entry)
+      .finally(() => isImporting$.set(false));
     await refreshFiles(loadedVideo);
     const choice = { kind: 'picked', name: entry.name } as const;
-    if (isLoaded(loadedVideo)) await selectAndRemember(choice);
+    const openedSubtitles = createFileSubtitles(choice, parsedFile);
+    if (isLoaded(loadedVideo)) await selectAndRemember({ choice, openedSubtitles });
     else memory.updateRecord(loadedVideo.video.id, { choice, encoding: undefined });
   }
 
@@ -178,6 +194,7 @@ export function createSubtitlesStore(
   return {
     active$,
     pendingChoice$,
+    isImporting$,
     errorCode$,
     files$,
     delayMs$,
@@ -187,12 +204,12 @@ export function createSubtitlesStore(
     select(choice) {
       const active = active$.peek();
       const isActive = getChoiceKey(choice) === getChoiceKey(active.choice);
-      return selectAndRemember(choice, isActive ? active.encodings?.chosen : undefined);
+      return selectAndRemember({ choice, encoding: isActive ? active.encodings?.chosen : undefined });
     },
 
     async pickFile() {
       const loadedVideo = playback.loadedVideo$.peek();
-      if (!loadedVideo) return;
+      if (!loadedVideo || isImporting$.peek()) return;
       errorCode$.set(null);
       await importPickedFile(loadedVideo).catch((error: unknown) => {
         if (isLoaded(loadedVideo)) errorCode$.set(getErrorCode(error, 'io_failure'));

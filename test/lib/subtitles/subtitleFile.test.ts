@@ -23,8 +23,9 @@ Format: Layer, Start, End, Style, Text
 
 const readCues = (content: string | Uint8Array) => readSubtitleCues(createMemorySource(content));
 const readTexts = async (content: string | Uint8Array) => (await readCues(content)).map((cue) => cue.text);
-const parseFirstCue = async (text: string) =>
-  (await parseSubtitleFile(new Uint8Array(Buffer.from(text))).readCues(ALL_TIME))[0];
+const parseCues = async (...parameters: Parameters<typeof parseSubtitleFile>) =>
+  (await parseSubtitleFile(...parameters)).reader.readCues(ALL_TIME);
+const parseFirstCue = async (text: string) => (await parseCues(new Uint8Array(Buffer.from(text))))[0];
 const createSrt = (text: string) => `1\n00:00:01,000 --> 00:00:02,000\n${text}\n`;
 const createAss = (text: string, style = 'Default') =>
   `${ASS_HEADER}Dialogue: 0,0:00:01.00,0:00:02.00,${style},${text}`;
@@ -92,7 +93,7 @@ describe('SRT as people save it', () => {
   test('decodes with the encoding that the user chose', async () => {
     const bytes = new Uint8Array(Buffer.from(createSrt('\xe1\xe2'), 'latin1'));
 
-    const [cue] = await parseSubtitleFile(bytes, 'windows-1253').readCues(ALL_TIME);
+    const [cue] = await parseCues(bytes, 'windows-1253');
 
     expect(cue.spans[0].text).toBe('αβ');
   });
@@ -214,7 +215,7 @@ describe('bad input', () => {
       async (parts, cutIndex) => {
         const bytes = new Uint8Array(Buffer.from(parts.join(''))).subarray(0, cutIndex);
         try {
-          const cues = await parseSubtitleFile(bytes).readCues(ALL_TIME);
+          const cues = await parseCues(bytes);
           const startsMs = cues.map((cue) => cue.startMs);
           expect(startsMs).toEqual([...startsMs].sort((first, second) => first - second));
           expect(cues.flatMap((cue) => cue.spans.map((span) => span.text)).join('').length).toBeLessThan(
@@ -238,4 +239,27 @@ describe('bad input', () => {
       expect(await readCues(createAss(text))).toHaveLength(1);
     },
   );
+});
+
+describe('a large file', () => {
+  test('lets a pending timer run before it is parsed', async () => {
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+
+    await readCues(createSrt('Line').repeat(1_000));
+
+    expect(onTimeout).toHaveBeenCalled();
+  });
+
+  test('keeps the characters that span two decoded slices', async () => {
+    const text = '語'.repeat(200_000);
+
+    expect(await readTexts(createSrt(text))).toEqual([text]);
+  });
+
+  test('detects an encoding whose first accent follows 300 KB of ASCII', async () => {
+    const text = createSrt('Plain dialogue. '.repeat(20_000)) + createSrt('Déjà vu au café');
+
+    expect((await readTexts(Buffer.from(text, 'latin1')))[1]).toBe('Déjà vu au café');
+  });
 });

@@ -197,6 +197,15 @@ describe('files', () => {
     expect(stores.notifications.current$.peek()?.text).toBe("This file isn't in Unicode (UTF-16 LE).");
   });
 
+  test('reads a picked file once', async () => {
+    const { services, pickFile } = await openFilm();
+    const readRange = jest.spyOn(services.fileSystem, 'readRange');
+
+    await pickFile(createSrt('Mine'));
+
+    expect(readRange.mock.calls.map(([uri]) => uri)).toEqual([PICKED_URI]);
+  });
+
   test('keeps one copy when a second file is picked', async () => {
     const { services, pickFile, getVisibleTexts } = await openFilm();
     await pickFile(createSrt('Old'));
