@@ -13,7 +13,9 @@ export function createAudioGraph(backend: GraphBackend, onError: (error: unknown
   const effectChain = createEffectChain(context, backend.destination);
   let requestedState: 'running' | 'suspended' | 'closed' = 'suspended';
   let lastStateChange = Promise.resolve();
+  /** Includes the queues that were stopped and are still fading out. */
   let activeQueueCount = 0;
+  let runningQueueCount = 0;
   let settings: { parameters: AudioParameters; outputGain: number } | null = null;
 
   function applySettings(): void {
@@ -46,10 +48,12 @@ export function createAudioGraph(backend: GraphBackend, onError: (error: unknown
     crossfadeNode.connect(envelopeNode);
     const source = backend.startSource({ ...sourceOptions, startTime, destination: crossfadeNode });
     activeQueueCount += 1;
+    runningQueueCount += 1;
 
     return {
       enqueue: source.enqueue,
       stop(timeMs) {
+        runningQueueCount -= 1;
         const stopTime = Math.max(timeMs / 1000, startTime + CROSSFADE_DURATION_S);
         crossfadeNode.gain.setValueAtTime(1, stopTime);
         crossfadeNode.gain.linearRampToValueAtTime(0, stopTime + CROSSFADE_DURATION_S);
@@ -71,7 +75,8 @@ export function createAudioGraph(backend: GraphBackend, onError: (error: unknown
     setParameters(parameters, outputGain) {
       settings = { parameters, outputGain };
       // An idle graph consumes no automation events, and react-native-audio-api holds at most 64 of them.
-      if (activeQueueCount > 0) applySettings();
+      // A stopped queue keeps its gain, or its tail would be loud when the sleep timer restores the volume.
+      if (runningQueueCount > 0) applySettings();
     },
     resume() {
       requestedState = 'running';

@@ -13,10 +13,12 @@ const LOOKAHEAD_MS = 3_000;
 const MIN_START_BUFFER_MS = 200;
 /** Leaves half of the 45 ms budget for the jitter of both clocks. */
 const MAX_DRIFT_MS = 22;
+const POLL_INTERVAL_MS = 16;
+const MAX_POLL_COUNT = 30;
 
 export interface SyncedPlayerEvents {
   timeUpdate: unknown;
-  playingChange: { isPlaying: boolean };
+  playingChange: unknown;
   seek: unknown;
   speedChange: unknown;
   ended: unknown;
@@ -65,8 +67,8 @@ function countFrames(chunks: PcmChunk[]): number {
 
 /**
  * Keeps processed output on the player's clock. Every correction is the same operation: a crossfade to a new queue
- * that starts at the right frame. Only player, decoder and audio events drive it, because Android stops timers on
- * a locked phone.
+ * that starts at the right frame. Player, decoder and audio events suffice to drive it, because Android stops
+ * timers on a locked phone.
  */
 export function createSyncController(options: SyncControllerOptions): SyncController {
   const { player, decoder, output, onStart, onError } = options;
@@ -77,6 +79,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
   let playout: Playout | null = null;
   let state: 'paused' | 'resuming' | 'playing' | 'closed' = 'paused';
   let resumeCount = 0;
+  let pollTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function stopPlayout(timeMs = graph.getTimeMs() + graph.getLeadTimeMs(1)): void {
     playout?.queue.stop(timeMs);
@@ -134,6 +137,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
 
     const pictureOriginMs = clock.update(reading);
     if (pictureOriginMs === null) return stopPlayout();
+    clearTimeout(pollTimeout);
     const originMs = pictureOriginMs + program.delayMs / speed;
     if (!playout || !canContinue(playout, originMs, speed)) return restartPlayout(originMs, speed);
 
@@ -150,10 +154,21 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     }
   }
 
+  /** Notices the picture's first move sooner than the next time event would, so that less sound is skipped. */
+  function pollPosition(remainingCount: number): void {
+    clearTimeout(pollTimeout);
+    if (state === 'paused' || state === 'closed' || remainingCount === 0) return;
+    pollTimeout = setTimeout(() => {
+      pollPosition(remainingCount - 1);
+      synchronize();
+    }, POLL_INTERVAL_MS);
+  }
+
   /** A player reports a seek's target while it is still buffering, so sound waits for the position to move. */
   function waitForProgress(): void {
     stopPlayout();
     clock.reset(getProgramTimeMs(program, player.getPositionMs()));
+    pollPosition(MAX_POLL_COUNT);
     synchronize();
   }
 
@@ -176,9 +191,16 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     graph.suspend();
   }
 
+  /** An earlier listener may already have reversed the event, as a loop does that restarts at the end. */
+  function followPlayState(): void {
+    if (player.isPlaying()) void resume();
+    else pause();
+  }
+
   function close(): void {
     if (state === 'closed') return;
     state = 'closed';
+    clearTimeout(pollTimeout);
     for (const unsubscribe of subscriptions) unsubscribe();
     stopPlayout();
     buffer.close();
@@ -195,8 +217,8 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     player.addListener('timeUpdate', synchronize),
     player.addListener('speedChange', synchronize),
     player.addListener('seek', waitForProgress),
-    player.addListener('ended', pause),
-    player.addListener('playingChange', ({ isPlaying }) => (isPlaying ? void resume() : pause())),
+    player.addListener('ended', followPlayState),
+    player.addListener('playingChange', followPlayState),
   ];
   // Deferred, so that no callback runs before the caller holds the controller.
   void Promise.resolve().then(() => (player.isPlaying() ? resume() : synchronize()));

@@ -35,9 +35,9 @@ export function createPreviewPlayer(
       lastStepTimeMs = clock.getTimeMs();
       if (isReversed()) emitter.emit('timeUpdate', undefined);
     }),
-    preview.isPlaying$.onChange(({ value: isPlaying }) => {
+    preview.isPlaying$.onChange(() => {
       lastStepTimeMs = clock.getTimeMs();
-      if (isReversed()) emitter.emit('playingChange', { isPlaying });
+      if (isReversed()) emitter.emit('playingChange', undefined);
     }),
   ];
 

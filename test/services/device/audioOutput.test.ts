@@ -122,6 +122,15 @@ test('an idle graph queues no automation events', () => {
   expect(filterNode.gain.setValueAtTime).not.toHaveBeenCalled();
 });
 
+test('a change of settings does not reach a queue that is fading out', () => {
+  const { graph, startQueue, filterNode } = openGraph();
+  startQueue().stop(12_000);
+
+  graph.setParameters(createAudioParameters({ volume: 1 }), 1);
+
+  expect(filterNode.gain.setValueAtTime).not.toHaveBeenCalled();
+});
+
 test('a failure to start the output is reported', async () => {
   const { graph, resume, onError } = openGraph();
   resume.mockRejectedValue(new Error('Failed to resume audio context.'));

@@ -206,3 +206,53 @@ describe('after a relaunch', () => {
     expect([filmDelayMs, audio.getDelayMs()]).toEqual([-250, 0]);
   });
 });
+
+describe('with the playback menu', () => {
+  const getRunningQueues = ({ graphs }: Awaited<ReturnType<typeof playFilm>>) =>
+    graphs
+      .flatMap((graph) => (graph.state === 'running' ? graph.queues : []))
+      .filter((queue) => queue.stopTimeMs === null);
+
+  async function playProcessedLoop(startMs: number, endMs: number) {
+    const context = await playProcessedFilm();
+    const { abRepeat, transport } = context.playback;
+    abRepeat.dragMarker('A', startMs);
+    abRepeat.dragMarker('B', endMs);
+    transport.seekTo(startMs);
+    return context;
+  }
+
+  test('processed sound goes on after a loop whose B is the end of the video', async () => {
+    const context = await playProcessedLoop(598_000, 600_000);
+
+    await context.advance(3_000);
+
+    expect(getRunningQueues(context)).toHaveLength(1);
+  });
+
+  test('a loop in the mini player follows a change of speed and of track', async () => {
+    const context = await playProcessedLoop(10_000, 13_000);
+    const { playback, audioTracks, services, advance } = context;
+    playback.minimize();
+
+    playback.speed.setValue(2);
+    await audioTracks.selectTrack(createAudioTrack({ index: 1 }));
+    await advance(2_000);
+
+    expect(getRunningQueues(context)).toMatchObject([{ speed: 2 }]);
+    expect(services.audioDecoder.streamRequests.at(-1)).toMatchObject({
+      startMs: 9_900,
+      track: { index: 1 },
+    });
+  });
+
+  test('the sleep timer fades processed sound while the player stays muted', async () => {
+    const { playback, player, graphs, advance } = await playProcessedFilm();
+    playback.transport.seekTo(594_000);
+    playback.sleepTimer.start('endOfVideo');
+
+    await advance(1_000);
+
+    expect([graphs[0].outputGain, player.state.volume]).toEqual([0.5, 0]);
+  });
+});
