@@ -12,6 +12,7 @@ import type { TrackReference } from '@/lib/media/types';
 import type { Services } from '@/services';
 import type { CoreStores } from '@/stores/coreStores';
 import type { PlaybackCore } from '@/stores/player/types';
+import { createVideoNotifications } from '@/stores/player/videoNotifications';
 import { createState, type ReadonlyState } from '@/stores/state';
 import type { Unsubscribe } from '@/utils/emitter';
 
@@ -55,7 +56,11 @@ export function createAudioStore(
     DEFAULT_PLAYER_AUDIO_SETTINGS,
   );
   const delays = persistence.createVideoCollection('audioDelays', audioDelaySchema);
-  const router = createAudioRouter(services, notifications, playback.player);
+  const router = createAudioRouter(
+    services,
+    createVideoNotifications(notifications, playback),
+    playback.player,
+  );
   const editorAudio$ = createState<EditorAudio | null>(null);
 
   function getDelayMs(): number {

@@ -5,6 +5,7 @@ import { formatAudioTrack, formatUndecodableAudio } from '@/lib/media/labels';
 import type { AudioTrackInfo, TrackReference } from '@/lib/media/types';
 import type { CoreStores } from '@/stores/coreStores';
 import type { LoadedVideo, PlaybackCore } from '@/stores/player/types';
+import { createVideoNotifications } from '@/stores/player/videoNotifications';
 import { createState, type ReadonlyState } from '@/stores/state';
 
 const choiceSchema = v.object({ videoId: v.string(), index: v.pipe(v.number(), v.integer(), v.minValue(0)) });
@@ -28,11 +29,9 @@ function getPlayerTrack({ video, source }: LoadedVideo, track: AudioTrackInfo): 
   );
 }
 
-export function createAudioTracksStore({
-  notifications,
-  persistence,
-  playback,
-}: CoreStores & { playback: PlaybackCore }): AudioTracksStore {
+export function createAudioTracksStore(stores: CoreStores & { playback: PlaybackCore }): AudioTracksStore {
+  const { persistence, playback } = stores;
+  const notifications = createVideoNotifications(stores.notifications, playback);
   const choices = persistence.createVideoCollection('audioTrackChoices', choiceSchema);
   const settings = persistence.createSettings<v.InferOutput<typeof settingsSchema>>(
     'audioTrackSettings',

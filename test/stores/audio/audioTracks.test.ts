@@ -116,3 +116,23 @@ test('ignores a switch that finishes after another video has opened', async () =
 
   expect(audioTracks.selectedIndex$.peek()).toBe(0);
 });
+
+describe('when the next video opens', () => {
+  test('the notification about an undecodable track is dismissed', async () => {
+    const { stores } = await openFilm([{ codec: 'dts' }], [{}]);
+    expect(stores.notifications.current$.peek()?.text).toMatch(/^No sound/);
+
+    await stores.playback.open(sequel);
+
+    expect(stores.notifications.current$.peek()).toBeNull();
+  });
+
+  test('a notification about something else stays', async () => {
+    const { stores } = await openFilm([{ codec: 'dts' }], [{}]);
+    stores.notifications.show('Export finished');
+
+    await stores.playback.open(sequel);
+
+    expect(stores.notifications.current$.peek()?.text).toBe('Export finished');
+  });
+});
