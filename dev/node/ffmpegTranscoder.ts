@@ -122,6 +122,8 @@ async function reverseVideo(
     workspace,
     onOutputTimeMs,
   );
+  // A short pass can end with no progress report from ffmpeg.
+  onOutputTimeMs(plan.outputDurationMs);
   await reverseFrames(forwardPath, reversedPath, workspace.signal);
   await rm(forwardPath);
   return { inputArgs: ['-i', reversedPath], filterArgs: [] };
