@@ -1,7 +1,8 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 
-import { ExportSheet } from '@/components/export/ExportSheet';
+import { ExportFlow } from '@/components/export/ExportFlow';
+import { Sheet } from '@/components/ui/Sheet';
 import { useRecipe } from '@/hooks/useRecipe';
 import type { EditorStore } from '@/stores/editor/editor';
 
@@ -16,15 +17,17 @@ export function EditorExportSheet({ editor, isOpen, onClose }: EditorExportSheet
   const recipe = useRecipe(editor);
   const projectId = useSelector(editor.projectId$);
   return (
-    <ExportSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      video={editor.video}
-      mediaInfo={editor.mediaInfo}
-      recipe={recipe}
-      onRecipeChange={editor.applyChange}
-      projectId={projectId}
-      saveProject={editor.saveProject}
-    />
+    <Sheet title="Export" isOpen={isOpen} onClose={onClose}>
+      <ExportFlow
+        video={editor.video}
+        mediaInfo={editor.mediaInfo}
+        recipe={recipe}
+        onRecipeChange={editor.applyChange}
+        projectId={projectId}
+        saveProject={editor.saveProject}
+        onEdit={onClose}
+        onClose={onClose}
+      />
+    </Sheet>
   );
 }

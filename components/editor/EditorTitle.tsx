@@ -18,7 +18,7 @@ export function EditorTitle({ title, status, isError }: EditorTitleProps): React
         {title}
       </Text>
       {status !== undefined && (
-        <Text variant="detail" color={isError ? 'errorText' : 'textMuted'} numberOfLines={1}>
+        <Text variant="detail" color={isError ? 'errorText' : 'textMuted'} isTabular numberOfLines={1}>
           {status}
         </Text>
       )}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { ErrorCode } from '@/lib/errors';
 import { getErrorText } from '@/lib/errorText';
+import { isRetryable } from '@/lib/projects/recovery';
 import type { SessionState } from '@/stores/editor/session';
 
 const ERROR_ICONS: Partial<Record<ErrorCode, IconName>> = {
@@ -17,15 +18,6 @@ const ERROR_ICONS: Partial<Record<ErrorCode, IconName>> = {
   cloud_only: 'cloud-outline',
   permission_denied: 'lock-outline',
 };
-
-/** Failures that another attempt can get past. */
-const RETRYABLE_CODES: ErrorCode[] = [
-  'cloud_only',
-  'insufficient_storage',
-  'io_failure',
-  'permission_denied',
-  'playback_failure',
-];
 
 interface SessionStatusProps {
   state: Extract<SessionState, { status: 'preparing' | 'failed' }>;
@@ -65,7 +57,7 @@ export function SessionStatus({ state, onRetry, onLeave }: SessionStatusProps): 
   }
 
   const { title, detail } = getErrorText(state.errorCode);
-  const canRetry = RETRYABLE_CODES.includes(state.errorCode);
+  const canRetry = isRetryable(state.errorCode);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState icon={ERROR_ICONS[state.errorCode] ?? 'movie-off-outline'} title={title} message={detail}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { useStores } from '@/contexts/StoresContext';
@@ -15,7 +16,8 @@ interface ConvertFlowProps {
 
 /** Exports a video with no edit, losslessly where its codecs allow. */
 export function ConvertFlow({ video, mediaInfo, onClose }: ConvertFlowProps): ReactNode {
-  const { playback, projects } = useStores();
+  const navigation = useNavigation();
+  const { projects } = useStores();
   const [recipe, setRecipe] = useState<Recipe>(() => ({
     ...createDefaultRecipe(mediaInfo),
     isLossless: true,
@@ -29,9 +31,9 @@ export function ConvertFlow({ video, mediaInfo, onClose }: ConvertFlowProps): Re
     return savedId;
   }
 
-  function playOutput(output: VideoItem): void {
+  function openEditor(): void {
     onClose();
-    void playback.open(output);
+    navigation.navigate('Editor', { video, projectId: projectId ?? undefined });
   }
 
   return (
@@ -42,7 +44,7 @@ export function ConvertFlow({ video, mediaInfo, onClose }: ConvertFlowProps): Re
       onRecipeChange={(changes) => setRecipe({ ...recipe, ...changes })}
       projectId={projectId}
       saveProject={saveProject}
-      onPlay={playOutput}
+      onEdit={openEditor}
       onClose={onClose}
     />
   );

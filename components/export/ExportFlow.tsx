@@ -2,17 +2,27 @@ import { useSelector } from '@legendapp/state/react';
 import { type ReactNode, useEffect } from 'react';
 
 import { useStores } from '@/contexts/StoresContext';
+import type { Recipe } from '@/lib/editor/recipe';
 import type { VideoItem } from '@/lib/library/types';
+import type { MediaInfo } from '@/lib/media/types';
 import { isJobActive } from '@/stores/export/exports';
 
 import { ExportFailure } from './ExportFailure';
 import { ExportOptions } from './ExportOptions';
 import { ExportProgress } from './ExportProgress';
 import { ExportSuccess } from './ExportSuccess';
-import type { ExportDraftProps } from './types';
 
-interface ExportFlowProps extends ExportDraftProps {
-  onPlay: (video: VideoItem) => void;
+interface ExportFlowProps {
+  video: VideoItem;
+  mediaInfo: MediaInfo;
+  recipe: Recipe;
+  onRecipeChange: (changes: Partial<Recipe>) => void;
+  /** Null until the recipe has been saved as a project. */
+  projectId: string | null;
+  /** Saves the recipe now and returns the project identifier. */
+  saveProject: () => string;
+  /** Shows the project in the editor. */
+  onEdit: () => void;
   onClose: () => void;
 }
 
@@ -24,7 +34,7 @@ export function ExportFlow({
   onRecipeChange,
   projectId,
   saveProject,
-  onPlay,
+  onEdit,
   onClose,
 }: ExportFlowProps): ReactNode {
   const { exports } = useStores();
@@ -34,13 +44,15 @@ export function ExportFlow({
   const startExport = (): void => void exports.enqueue(saveProject(), video);
 
   if (job && isJobActive(job)) return <ExportProgress job={job} onClose={onClose} />;
-  if (job?.output) return <ExportSuccess output={job.output} onPlay={onPlay} />;
+  if (job?.output) return <ExportSuccess projectId={job.projectId} output={job.output} onClose={onClose} />;
   if (job?.errorCode)
     return (
       <ExportFailure
         errorCode={job.errorCode}
         onRetry={startExport}
         onBack={() => exports.dismiss(job.projectId)}
+        onEdit={onEdit}
+        onClose={onClose}
       />
     );
   return (

@@ -37,6 +37,7 @@ export function ExportOptions({
   const problem = findRecipeProblem(recipe, mediaInfo);
   const omittedTracks = describeOmittedTracks(mediaInfo);
   const hasTargetSize = targetSizeBytes !== undefined;
+  const hasInvalidText = hasTargetSize && !isTypedSizeValid;
 
   function changeTargetSize(sizeBytes: number | null): void {
     setIsTypedSizeValid(sizeBytes !== null);
@@ -66,18 +67,16 @@ export function ExportOptions({
           onChange={changeTargetSize}
         />
       )}
-      <Switch label="Fit to size" value={hasTargetSize} onChange={toggleTargetSize} />
-      <LosslessSwitch {...controlProps} keyframeRange={keyframeRange} />
-      <Field label="Format" isInline>
-        <Text variant="rowTitle">MP4 (H.264 / AAC)</Text>
-      </Field>
+      {problem && !hasInvalidText && <Notice tone="error" text={problem.text} />}
+      <View>
+        <Switch label="Fit to size" value={hasTargetSize} onChange={toggleTargetSize} />
+        <LosslessSwitch {...controlProps} keyframeRange={keyframeRange} />
+        <Field label="Format" isInline>
+          <Text variant="rowTitle">MP4 (H.264 / AAC)</Text>
+        </Field>
+      </View>
       {omittedTracks !== null && <Notice text={omittedTracks} />}
-      {problem && <Notice tone="error" text={problem.text} />}
-      <Button
-        label="Export"
-        isDisabled={problem !== null || (hasTargetSize && !isTypedSizeValid)}
-        onPress={onExport}
-      />
+      <Button label="Export" isDisabled={problem !== null || hasInvalidText} onPress={onExport} />
       <Text variant="detail" color="textMuted" style={styles.footnote}>
         Saves to your Offcut album. The original stays as it is.
       </Text>
@@ -86,6 +85,6 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.md },
-  footnote: { textAlign: 'center' },
+  options: { gap: spacing.sm },
+  footnote: { marginTop: spacing.xs, textAlign: 'center' },
 });

@@ -11,12 +11,14 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { describeTimeLeft } from '@/lib/export/sheetText';
 import type { ExportJob } from '@/stores/export/exports';
 
+import { OutdatedNotice } from './OutdatedNotice';
+
 const RING_RADIUS = 76;
 const RING_WIDTH = 14;
 const CLOCK_INTERVAL_MS = 1_000;
 
 function describeStatus({ state, isSaving, progress, startedAt }: ExportJob, nowMs: number): string {
-  if (state === 'queued') return 'Waiting for the export before it';
+  if (state === 'queued') return 'Waiting for another export to finish';
   return isSaving ? 'Saving to your album' : describeTimeLeft(progress, nowMs - Date.parse(startedAt));
 }
 
@@ -57,6 +59,7 @@ export function ExportProgress({ job, onClose }: { job: ExportJob; onClose: () =
       <Text variant="detail" color="textMuted" style={styles.centered}>
         You can close this and follow the export in Projects.
       </Text>
+      <OutdatedNotice projectId={job.projectId} />
       <View style={styles.actions}>
         <Button
           label="Cancel"

@@ -7,18 +7,32 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useStores } from '@/contexts/StoresContext';
 import { useShareVideo } from '@/hooks/useShareVideo';
-import type { VideoItem } from '@/lib/library/types';
 import type { SavedVideo } from '@/services/mediaStore';
 import { formatSize } from '@/utils/format';
 
+import { OutdatedNotice } from './OutdatedNotice';
+
 interface ExportSuccessProps {
+  projectId: string;
   output: SavedVideo;
-  onPlay: (video: VideoItem) => void;
+  onClose: () => void;
 }
 
-export function ExportSuccess({ output: { video, isInAlbum }, onPlay }: ExportSuccessProps): ReactNode {
+export function ExportSuccess({
+  projectId,
+  output: { video, isInAlbum },
+  onClose,
+}: ExportSuccessProps): ReactNode {
+  const { playback } = useStores();
   const shareVideo = useShareVideo();
+
+  function playVideo(): void {
+    onClose();
+    void playback.open(video);
+  }
+
   return (
     <>
       <Card isRaised style={styles.card}>
@@ -40,6 +54,7 @@ export function ExportSuccess({ output: { video, isInAlbum }, onPlay }: ExportSu
             : 'Saved to your gallery. The Offcut album needs access to all videos.'}
         </Text>
       </View>
+      <OutdatedNotice projectId={projectId} />
       <View style={styles.actions}>
         <Button
           label="Share"
@@ -48,7 +63,7 @@ export function ExportSuccess({ output: { video, isInAlbum }, onPlay }: ExportSu
           onPress={() => shareVideo(video)}
           style={styles.action}
         />
-        <Button label="Play" icon="play" onPress={() => onPlay(video)} style={styles.action} />
+        <Button label="Play" icon="play" onPress={playVideo} style={styles.action} />
       </View>
     </>
   );

@@ -32,6 +32,7 @@ export function TargetSizeInput({ initialSizeBytes, onChange }: TargetSizeInputP
         <BottomSheetTextInput
           aria-label="Size in megabytes"
           inputMode="decimal"
+          keyboardAppearance="dark"
           returnKeyType="done"
           selectTextOnFocus
           value={text}

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { rowStyles, useRowThumbnailSize } from '@/components/library/rowLayout';
-import { VideoThumbnail } from '@/components/library/VideoThumbnail';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { borderWidths, radii, spacing } from '@/constants/theme';
+import { spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { useColors } from '@/hooks/useColors';
 import type { ProjectSource } from '@/hooks/useProjectSource';
@@ -17,8 +13,7 @@ import { getErrorText } from '@/lib/errorText';
 import type { Project } from '@/lib/projects/project';
 
 import { ProjectStatusTag } from './ProjectStatusTag';
-
-const THUMBNAIL_WIDTH_RATIO = 0.82;
+import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectCardProps {
   project: Project;
@@ -31,7 +26,7 @@ interface ProjectCardProps {
 
 export function ProjectCard({
   project,
-  source: { video, problem },
+  source,
   title,
   editTime,
   onOpen,
@@ -39,67 +34,74 @@ export function ProjectCard({
 }: ProjectCardProps): ReactNode {
   const colors = useColors();
   const { exports } = useStores();
-  const { width, height } = useRowThumbnailSize();
-  const thumbnailSize = { width: width * THUMBNAIL_WIDTH_RATIO, height };
+  const { video, problem } = source;
 
+  // Retry lies among the labels and buttons cannot nest, so the card's own button is a layer below its content.
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onOpen} onLongPress={onOpenMenu} style={styles.main}>
-        {video && <VideoThumbnail video={video} style={thumbnailSize} />}
-        {problem && (
-          <View
-            style={[
-              styles.missing,
-              thumbnailSize,
-              { borderColor: colors.textMuted, backgroundColor: colors.surfaceVariant },
-            ]}
-          >
-            <Icon name={problem === 'missing' ? 'file-question-outline' : 'lock-outline'} color="textMuted" />
-          </View>
-        )}
-        {!video && !problem && <Skeleton style={thumbnailSize} />}
-        <View style={rowStyles.labels}>
+      <Pressable
+        role="button"
+        aria-label={`Open ${title}`}
+        onPress={onOpen}
+        onLongPress={onOpenMenu}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          pressed && { backgroundColor: colors.surfaceVariant },
+        ]}
+      />
+      <View style={styles.inert}>
+        <ProjectThumbnail source={source} />
+      </View>
+      <View style={styles.labels}>
+        <View accessible style={[styles.inert, styles.titles]}>
           <Text variant="rowTitle" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="detail" color="textMuted" numberOfLines={2}>
             {project.error && !problem ? getErrorText(project.error).title : editTime}
           </Text>
-          <View style={rowStyles.tags}>
+        </View>
+        <View style={styles.status}>
+          <View style={styles.inert}>
             <ProjectStatusTag project={project} problem={problem} />
           </View>
+          {video && project.status === 'failed' && (
+            <Touchable
+              aria-label={`Retry ${title}`}
+              onPress={() => exports.enqueue(project.id, video)}
+              style={styles.retry}
+            >
+              <Text variant="section" color="primaryText" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                Retry
+              </Text>
+            </Touchable>
+          )}
         </View>
-      </Touchable>
-      <View>
-        <IconButton icon="dots-vertical" label={`More for ${title}`} color="textMuted" onPress={onOpenMenu} />
-        {video && project.status === 'failed' && (
-          <IconButton
-            icon="refresh"
-            label={`Retry ${title}`}
-            color="primaryText"
-            onPress={() => exports.enqueue(project.id, video)}
-          />
-        )}
       </View>
+      <IconButton icon="dots-vertical" label={`More for ${title}`} color="textMuted" onPress={onOpenMenu} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginHorizontal: spacing.lg, marginVertical: 6 },
-  main: {
-    flex: 1,
+  card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginVertical: 6,
     paddingLeft: 10,
-    paddingVertical: 10,
+    overflow: 'hidden',
   },
-  missing: {
+  inert: { pointerEvents: 'none' },
+  labels: { flex: 1, marginLeft: spacing.md, paddingTop: 14, pointerEvents: 'box-none' },
+  titles: { gap: 2 },
+  // As tall as Retry's touch target, which overlaps the line above.
+  status: {
+    minHeight: TOUCH_TARGET,
+    marginTop: -10,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: borderWidths.control,
-    borderStyle: 'dashed',
-    borderRadius: radii.control,
+    pointerEvents: 'box-none',
   },
+  retry: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -56,7 +56,11 @@ export function ProjectListItem({ project }: { project: Project }): ReactNode {
       <Dialog
         isOpen={overlay === 'confirmation'}
         title="Delete project?"
-        message="Only the edit is deleted. The original video and its exports stay on your phone."
+        message={
+          project.status === 'exporting'
+            ? 'Its export is cancelled and the edit is deleted. The original video stays on your phone.'
+            : 'Only the edit is deleted. The original video and its exports stay on your phone.'
+        }
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteProject}

@@ -5,9 +5,11 @@ import { Tag, type TagTone } from '@/components/ui/Tag';
 import { useStores } from '@/contexts/StoresContext';
 import type { ProjectSource } from '@/hooks/useProjectSource';
 import type { Project } from '@/lib/projects/project';
+import { describeActiveJob } from '@/stores/export/exports';
 
-const STATUS_TAGS: Record<Exclude<Project['status'], 'exporting'>, { label: string; tone: TagTone }> = {
+const STATUS_TAGS: Record<Project['status'], { label: string; tone: TagTone }> = {
   draft: { label: 'Draft', tone: 'neutral' },
+  exporting: { label: 'Exporting', tone: 'primary' },
   exported: { label: 'Exported', tone: 'success' },
   failed: { label: 'Failed', tone: 'error' },
 };
@@ -20,14 +22,9 @@ export function ProjectStatusTag({
   problem: ProjectSource['problem'];
 }): ReactNode {
   const { exports } = useStores();
-  const job = useSelector(() => exports.getJob(project.id));
+  const jobText = useSelector(() => describeActiveJob(exports.getJob(project.id)));
 
   if (problem) return <Tag label={problem === 'missing' ? 'Video missing' : 'No access'} tone="warning" />;
-  if (project.status !== 'exporting') return <Tag {...STATUS_TAGS[project.status]} />;
-  return (
-    <Tag
-      label={job?.state === 'running' ? `Exporting ${Math.floor(job.progress * 100)}%` : 'Queued'}
-      tone="primary"
-    />
-  );
+  const { label, tone } = STATUS_TAGS[project.status];
+  return <Tag label={jobText ?? label} tone={tone} />;
 }

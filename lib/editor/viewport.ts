@@ -4,10 +4,12 @@ import { clamp } from '@/utils/math';
 const MIN_SPAN_MS = 1_000;
 const MIN_TILE_WIDTH = 36;
 const MIN_TICK_SPACING = 56;
+/** For labels with both hours and fractions of a second, such as 1:29:59.75. */
+const MIN_LONG_TICK_SPACING = 76;
 const TICK_INTERVALS_MS = [0.25, 0.5, 1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600].map(
   (seconds) => seconds * 1000,
 );
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
 
 /** The source range that the timeline shows, and its width on the screen. */
 export interface Viewport extends TimeRange {
@@ -81,10 +83,12 @@ export function getEnclosingTiles(tile: TimeRange, durationMs: number): TimeRang
 
 /** Round times inside `viewport`, far enough apart for their labels. */
 export function getRulerTicks(viewport: Viewport): { timesMs: number[]; intervalMs: number } {
-  const minIntervalMs = (MIN_TICK_SPACING / viewport.width) * getSpanMs(viewport);
+  const msPerPoint = getSpanMs(viewport) / viewport.width;
+  const getMinSpacing = (candidateMs: number): number =>
+    candidateMs < 1000 && viewport.endMs >= HOUR_MS ? MIN_LONG_TICK_SPACING : MIN_TICK_SPACING;
   const intervalMs =
-    TICK_INTERVALS_MS.find((candidateMs) => candidateMs >= minIntervalMs) ??
-    Math.ceil(minIntervalMs / HOUR_MS) * HOUR_MS;
+    TICK_INTERVALS_MS.find((candidateMs) => candidateMs >= getMinSpacing(candidateMs) * msPerPoint) ??
+    Math.ceil((MIN_TICK_SPACING * msPerPoint) / HOUR_MS) * HOUR_MS;
   const firstIndex = Math.ceil(viewport.startMs / intervalMs);
   const tickCount = Math.floor(viewport.endMs / intervalMs) - firstIndex + 1;
   return {

@@ -1,45 +1,17 @@
-import type { Page } from 'playwright-core';
-
+import { dragTimeline, runVideoAction } from '@/dev/browser/editorActions';
 import type { ScreenName } from '@/dev/browser/phone';
 import { pressControl } from '@/dev/browser/pressControl';
 import type { FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
-const TRACK_INSET = 30;
-const FILMSTRIP_Y = 50;
 const ALL_SCREENS: ScreenName[] = ['portrait', 'small', 'tablet', 'landscape'];
 
-async function openEditor(page: Page, title: string): Promise<void> {
-  await pressControl(page, 'All videos', 'tab');
-  await page.getByRole('button', { name: `More for ${title}` }).click();
-  await pressControl(page, 'Edit');
-}
-
-/** The ratios are positions along the visible track, from 0 to 1. */
-async function dragTimeline(page: Page, fromRatio: number, toRatio: number): Promise<void> {
-  const timeline = page.getByTestId('timeline');
-  await timeline.hover();
-  const box = await timeline.boundingBox();
-  if (!box) throw new Error('The timeline has no bounding box');
-  const getX = (ratio: number): number => box.x + TRACK_INSET + ratio * (box.width - 2 * TRACK_INSET);
-  await page.mouse.move(getX(fromRatio), box.y + FILMSTRIP_Y);
-  await page.mouse.down();
-  await page.mouse.move(getX(toRatio), box.y + FILMSTRIP_Y, { steps: 5 });
-  await page.mouse.up();
-}
-
-function createFlow(
-  name: string,
-  title: string,
-  run: ScreenshotFlow['run'],
-  options: Pick<ScreenshotFlow, 'scenario'> = {},
-): ScreenshotFlow {
+function createFlow(name: string, title: string, run: ScreenshotFlow['run']): ScreenshotFlow {
   return {
     name,
-    ...options,
     async run(context) {
       const capture: FlowContext['capture'] = (stateName, captureOptions) =>
         context.capture(stateName, { isAlwaysDark: true, ...captureOptions });
-      await openEditor(context.page, title);
+      await runVideoAction(context.page, title, 'Edit');
       await run({ ...context, capture });
     },
   };

@@ -1,16 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { dragTimeline, runVideoAction } from '@/dev/browser/editorActions';
 import { pressControl } from '@/dev/browser/pressControl';
 import type { ScreenshotFlow } from '@/dev/browser/screenshotFlow';
 
 const DARK = { isAlwaysDark: true };
 const EXPORT_TIMEOUT_MS = 180_000;
-
-async function runVideoAction(page: Page, title: string, action: string): Promise<void> {
-  await pressControl(page, 'All videos', 'tab');
-  await pressControl(page, `More for ${title}`);
-  await pressControl(page, action);
-}
 
 async function openExportSheet(page: Page, title: string): Promise<void> {
   await runVideoAction(page, title, 'Edit');
@@ -39,6 +34,57 @@ export const flows: ScreenshotFlow[] = [
     },
   },
   {
+    name: 'lossless',
+    async run({ page, capture }) {
+      await runVideoAction(page, 'Canyon road at sunrise', 'Edit');
+      await dragTimeline(page, 0, 0.22);
+      await dragTimeline(page, 1, 0.71);
+      await pressControl(page, 'Export');
+      await pressControl(page, 'Lossless', 'switch');
+      await page.getByText(/^The trim snaps to keyframes/).waitFor();
+      await capture('lossless-trim', { ...DARK, screens: ['portrait', 'small', 'landscape'] });
+    },
+  },
+  {
+    name: 'queue',
+    scenario: { encoder: 'slow' },
+    async run({ page, capture }) {
+      await openExportSheet(page, 'Canyon road at sunrise');
+      await pressControl(page, 'Export');
+      await pressControl(page, 'Hide');
+      await dragTimeline(page, 0, 0.3);
+      await capture('editing-during-export', DARK);
+      await pressControl(page, 'Export');
+      await capture('outdated', DARK);
+      await pressControl(page, 'Hide');
+      await pressControl(page, 'Back');
+      await runVideoAction(page, 'The Lighthouse Keeper', 'Convert to MP4');
+      await pressControl(page, 'Export');
+      await capture('queued', DARK);
+      await pressControl(page, 'Hide');
+      await pressControl(page, 'Projects');
+      await capture('projects-exporting');
+      await page.getByText(/^Saved “The Lighthouse Keeper/).waitFor({ timeout: EXPORT_TIMEOUT_MS });
+      await capture('saved-notification');
+    },
+  },
+  {
+    name: 'failures',
+    scenario: { encoder: 'failing' },
+    async run({ page, capture, relaunch }) {
+      await openExportSheet(page, 'Meadow in May');
+      await pressControl(page, 'Export');
+      await page.getByText("The video couldn't be encoded").waitFor();
+      await capture('encoder-failure', DARK);
+
+      await relaunch({ album: 'refused' });
+      await runVideoAction(page, 'The Lighthouse Keeper', 'Convert to MP4');
+      await pressControl(page, 'Export');
+      await page.getByText("Couldn't save to the Offcut album").waitFor({ timeout: EXPORT_TIMEOUT_MS });
+      await capture('album-refused', DARK);
+    },
+  },
+  {
     name: 'projects',
     async run({ page, capture, relaunch }) {
       await pressControl(page, 'Projects');
@@ -52,7 +98,7 @@ export const flows: ScreenshotFlow[] = [
       await capture('success', DARK);
 
       await relaunch({ freeBytes: 1_000 });
-      await openExportSheet(page, 'Canyon road at sunrise');
+      await openExportSheet(page, 'Night train to the coast');
       await pressControl(page, 'Export');
       await page.getByText('Not enough storage').waitFor();
       await capture('not-enough-storage', DARK);
@@ -63,12 +109,13 @@ export const flows: ScreenshotFlow[] = [
       await capture('project-menu');
       await pressControl(page, 'Duplicate');
       await capture('projects');
-      await pressControl(page, 'More for Canyon road at sunrise');
+      await pressControl(page, 'More for Night train to the coast');
       await pressControl(page, 'Delete project');
       await capture('delete-project');
 
       await relaunch({ permissionStatus: 'partial' });
       await pressControl(page, 'Projects');
+      await page.getByText('No access').waitFor();
       await capture('projects-no-access');
 
       await relaunch({ permissionStatus: 'granted', deleted: 'Movies/The Lighthouse Keeper.mkv' });

@@ -1,4 +1,5 @@
 import { opaqueObject } from '@legendapp/state';
+import isEqual from 'fast-deep-equal';
 
 import type { Recipe } from '@/lib/editor/recipe';
 import { getErrorText } from '@/lib/errorText';
@@ -9,11 +10,14 @@ import type { Services } from '@/services';
 import { clearDirectory } from '@/services/fileSystem';
 import type { SavedVideo } from '@/services/mediaStore';
 import type { CoreStores } from '@/stores/coreStores';
+import type { PlaybackStore } from '@/stores/player/playback';
 import { createState } from '@/stores/state';
 import type { Unsubscribe } from '@/utils/emitter';
 
 export interface ExportJob {
   projectId: string;
+  /** The project's recipe when the job was queued. */
+  recipe: Recipe;
   state: 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
   /** From 0 to 1. */
   progress: number;
@@ -29,6 +33,8 @@ export interface ExportsStore {
   /** Tracked inside `useSelector`. The project's active job, or its ended job while that is watched. */
   getJob(projectId: string): ExportJob | undefined;
   hasActiveJob(): boolean;
+  /** True when the project was edited after its job was queued. */
+  isJobOutdated(projectId: string): boolean;
   /** Queues the project's current recipe. Resolves when that job has ended, and never rejects. */
   enqueue(projectId: string, video: VideoItem): Promise<void>;
   cancel(projectId: string): void;
@@ -44,9 +50,18 @@ export function isJobActive(job: ExportJob | undefined): boolean {
   return job?.state === 'queued' || job?.state === 'running';
 }
 
-export function createExportsStore(services: Services, stores: CoreStores): ExportsStore {
+/** `Queued` or `Exporting 62%`. Null unless the job is active. */
+export function describeActiveJob(job: ExportJob | undefined): string | null {
+  if (job?.state === 'queued') return 'Queued';
+  return job?.state === 'running' ? `Exporting ${Math.floor(job.progress * 100)}%` : null;
+}
+
+export function createExportsStore(
+  services: Services,
+  stores: CoreStores & { playback: PlaybackStore },
+): ExportsStore {
   const { backgroundTask, clock, exporter, fileSystem, haptics, mediaStore } = services;
-  const { library, mediaInfos, notifications, projects } = stores;
+  const { library, mediaInfos, notifications, playback, projects } = stores;
   const jobs$ = createState<Readonly<Record<string, ExportJob | undefined>>>({});
   const controllersByProjectId = new Map<string, AbortController>();
   const watchedProjectIds = new Set<string>();
@@ -63,6 +78,11 @@ export function createExportsStore(services: Services, stores: CoreStores): Expo
   function updateJob(projectId: string, changes: Partial<ExportJob>): void {
     const job = getJob(projectId);
     if (job) setJob(projectId, { ...job, ...changes });
+  }
+
+  function isJobOutdated(projectId: string): boolean {
+    const job = getJob(projectId);
+    return job !== undefined && !isEqual(job.recipe, projects.getProject(projectId)?.recipe);
   }
 
   function dismiss(projectId: string): void {
@@ -105,10 +125,16 @@ export function createExportsStore(services: Services, stores: CoreStores): Expo
   }
 
   function markDone(projectId: string, output: SavedVideo): void {
-    projects.setExportStatus(projectId, { status: 'exported', outputUri: output.video.uri });
+    const status = isJobOutdated(projectId) ? 'draft' : 'exported';
+    projects.setExportStatus(projectId, { status, outputUri: output.video.uri });
     updateJob(projectId, { state: 'done', output });
     haptics.trigger('success');
-    if (!watchedProjectIds.has(projectId)) notifications.show(`Saved “${output.video.title}”`);
+    if (!watchedProjectIds.has(projectId)) {
+      notifications.show(`Saved “${output.video.title}”`, {
+        label: 'Play',
+        onPress: () => void playback.open(output.video),
+      });
+    }
     void library.refresh();
   }
 
@@ -152,16 +178,18 @@ export function createExportsStore(services: Services, stores: CoreStores): Expo
   return {
     getJob,
     hasActiveJob,
+    isJobOutdated,
     dismiss,
 
     enqueue(projectId, video) {
       const project = projects.getProject(projectId);
       if (!project || isJobActive(getJob(projectId))) return queueTail;
+      const { recipe } = project;
       const controller = new AbortController();
       controllersByProjectId.set(projectId, controller);
       projects.setExportStatus(projectId, { status: 'exporting' });
-      setJob(projectId, { projectId, state: 'queued', progress: 0, startedAt: getTimestamp() });
-      queueTail = queueTail.then(() => runJob(projectId, video, project.recipe, controller.signal));
+      setJob(projectId, { projectId, recipe, state: 'queued', progress: 0, startedAt: getTimestamp() });
+      queueTail = queueTail.then(() => runJob(projectId, video, recipe, controller.signal));
       return queueTail;
     },
 

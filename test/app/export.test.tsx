@@ -93,7 +93,7 @@ describe('the export sheet', () => {
 
   test('an edit other than a trim disables Lossless and says why', async () => {
     await renderProjects({ recipe: { speed: 2 } });
-    await pressControl('Canyon road');
+    await pressControl('Open Canyon road');
 
     await pressControl('Export');
 
@@ -132,6 +132,17 @@ describe('the export sheet', () => {
     await runAndSettle(() => services.exporter.fail(new ExportError('insufficient_storage', 'freeBytes=0')));
 
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+  });
+
+  test('an undecodable audio track leads from Convert to the editor', async () => {
+    const { services } = await renderApp({ videos: [{ ...VIDEO, fileName: 'Canyon road.mkv' }] });
+    await runVideoAction('Convert to MP4');
+    await pressControl('Export');
+    await runAndSettle(() => services.exporter.fail(new ExportError('unsupported_audio_codec', 'codec=dts')));
+
+    await pressControl('Change the edit');
+
+    expect(screen.getByRole('tab', { name: 'Audio' })).toBeOnTheScreen();
   });
 
   test('a hidden export shows its progress in Projects', async () => {

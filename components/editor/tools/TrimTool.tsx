@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { useEditorLayout } from '@/hooks/useEditorLayout';
-import { getSpanMs } from '@/lib/editor/viewport';
+import { getSpanMs, HOUR_MS } from '@/lib/editor/viewport';
 import type { EditorStore } from '@/stores/editor/editor';
 
 import { CutList } from './CutList';
@@ -19,7 +19,8 @@ export function TrimTool({ editor }: { editor: EditorStore }): ReactNode {
   const { notifications } = useStores();
   const { isNarrow } = useEditorLayout();
   const cutCount = useSelector(() => editor.recipe$.get().cutRanges.length);
-  const hasRoomForLabel = cutCount <= (isNarrow ? 0 : 1);
+  const hasWideChips = editor.mediaInfo.durationMs >= HOUR_MS;
+  const hasRoomForLabel = cutCount <= (isNarrow || hasWideChips ? 0 : 1);
 
   function addCut(): void {
     const isAdded = editor.ranges.addCut(getSpanMs(editor.timeline.viewport$.peek()) * NEW_CUT_RATIO);

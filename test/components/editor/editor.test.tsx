@@ -22,6 +22,14 @@ test('says that the edit is saved after a drag', async () => {
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
+test("closes when another app's file opens in the player", async () => {
+  const { services } = await renderEditor();
+
+  await runAndSettle(() => services.lifecycle.openFile(services.mediaStore.state.videos[0].uri));
+
+  expect(screen.queryByTestId('stage', { includeHiddenElements: true })).toBeNull();
+});
+
 test('says that the edit is not saved when storage fails', async () => {
   const { services } = await renderEditor();
   services.storage.multiSet.mockRejectedValue(new Error('SQLITE_FULL'));

@@ -62,3 +62,7 @@ test('labels a two-hour film every 30 minutes', () => {
 test('labels one second every 250 ms', () => {
   expect(getRulerTicks(ONE_SECOND).intervalMs).toBe(250);
 });
+
+test('leaves more room for labels with hours and fractions on a narrow track', () => {
+  expect(getRulerTicks({ ...ONE_SECOND, width: 260 }).intervalMs).toBe(500);
+});

@@ -58,12 +58,42 @@ test('an export that ends with no sheet open shows a notification', async () => 
   expect(stores.notifications.current$.peek()?.text).toMatch(/^Saved “Canyon road/);
 });
 
+test("the notification's action plays the new file", async () => {
+  const { stores, getProject } = await startExport();
+  await finishExport();
+
+  stores.notifications.current$.peek()?.action?.onPress();
+
+  expect(stores.playback.loader.video$.peek()?.uri).toBe(getProject()?.outputUri);
+});
+
 test('the background task shows the progress', async () => {
   const { services } = await startExport();
 
   await runPartOfExport();
 
   expect(services.backgroundTask.update).toHaveBeenLastCalledWith({ title: 'Canyon road', progress: 0.3 });
+});
+
+test('a project that was edited during its export ends as a draft with an output', async () => {
+  const { stores, projectId, getProject } = await startExport();
+  await runPartOfExport();
+
+  stores.projects.saveRecipe(projectId, { ...RECIPE, speed: 2 });
+  await finishExport();
+
+  expect(getProject()).toMatchObject({ status: 'draft', outputUri: expect.stringContaining('Canyon road') });
+});
+
+test('a project whose edit during its export was undone ends as exported', async () => {
+  const { stores, projectId, getProject } = await startExport();
+  await runPartOfExport();
+
+  stores.projects.saveRecipe(projectId, { ...RECIPE, speed: 2 });
+  stores.projects.saveRecipe(projectId, { ...RECIPE });
+  await finishExport();
+
+  expect(getProject()?.status).toBe('exported');
 });
 
 describe('a second export', () => {

@@ -1,0 +1,34 @@
+import type { ErrorCode } from '@/lib/errors';
+
+type RecoveryAction = 'retry' | 'grantPermission' | 'changeOutput' | 'edit' | 'none';
+
+const RECOVERY_ACTIONS: Partial<Record<ErrorCode, RecoveryAction>> = {
+  album_refused: 'grantPermission',
+  permission_denied: 'grantPermission',
+
+  target_size_too_small: 'changeOutput',
+
+  invalid_recipe: 'edit',
+  source_not_seekable: 'edit',
+  unsupported_audio_codec: 'edit',
+
+  corrupt_container: 'none',
+  empty_file: 'none',
+  file_not_found: 'none',
+  limit_exceeded: 'none',
+  no_playable_track: 'none',
+  no_video_track: 'none',
+  unknown_container: 'none',
+  unsupported_container: 'none',
+  unsupported_video_codec: 'none',
+};
+
+/** What the user can do about a failure to open or export a video. */
+export function getRecoveryAction(errorCode: ErrorCode): RecoveryAction {
+  return RECOVERY_ACTIONS[errorCode] ?? 'retry';
+}
+
+/** False when the same recipe on the same file fails the same way. */
+export function isRetryable(errorCode: ErrorCode): boolean {
+  return ['retry', 'grantPermission'].includes(getRecoveryAction(errorCode));
+}
