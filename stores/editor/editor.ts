@@ -1,3 +1,4 @@
+import { getFitChanges } from '@/lib/editor/fitRecipe';
 import { createDefaultRecipe, type Recipe } from '@/lib/editor/recipe';
 import { getToolReset, hasToolChanges, type Tool } from '@/lib/editor/tools';
 import { findRecipeProblem } from '@/lib/editor/validation';
@@ -27,6 +28,8 @@ export interface EditorStore extends EditorCore, RecipeHistory {
   timeline: Timeline;
   tool$: ReadonlyState<Tool>;
   projectId$: ReadonlyState<string | null>;
+  /** The reopened project did not fit its video. The stored recipe is kept until the next save. */
+  hasSourceChanged: boolean;
   selectTool(tool: Tool): void;
   /** Tracked inside `useSelector`. */
   hasToolChanges(tool: Tool): boolean;
@@ -46,7 +49,9 @@ export function createEditorStore(
 ): EditorStore {
   const defaultRecipe = createDefaultRecipe(mediaInfo);
   const project = projectId === undefined ? undefined : projects.getProject(projectId);
-  const firstRecipe = mergeRecipe(defaultRecipe, project?.recipe ?? initialRecipe);
+  const requestedRecipe = mergeRecipe(defaultRecipe, project?.recipe ?? initialRecipe);
+  const fitChanges = getFitChanges(requestedRecipe, mediaInfo);
+  const firstRecipe = mergeRecipe(requestedRecipe, fitChanges);
   const autosave = createAutosave(projects, video, firstRecipe, project?.id ?? null);
   const history = createRecipeHistory(firstRecipe, autosave.saveRecipe);
   const preview = createPreview(player, history.recipe$, mediaInfo, clock);
@@ -79,6 +84,7 @@ export function createEditorStore(
     timeline,
     tool$,
     projectId$: autosave.projectId$,
+    hasSourceChanged: project !== undefined && Object.keys(fitChanges).length > 0,
     undo: () => restoreRecipe(history.undo),
     redo: () => restoreRecipe(history.redo),
     hasToolChanges: (tool) => hasToolChanges(tool, history.recipe$.get(), defaultRecipe),

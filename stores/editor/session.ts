@@ -28,7 +28,12 @@ function assertEditable({ videoCodec, width, height, durationMs }: MediaInfo): v
 /** Opens `request` on a player of its own. Returns the function that cancels the opening or closes the editor. */
 export function openEditorSession(
   services: Services,
-  { playback, mediaInfos, projects }: Pick<Stores, 'playback' | 'mediaInfos' | 'projects'>,
+  {
+    playback,
+    mediaInfos,
+    notifications,
+    projects,
+  }: Pick<Stores, 'playback' | 'mediaInfos' | 'notifications' | 'projects'>,
   request: EditorRequest,
   onStateChange: (state: SessionState) => void,
 ): () => void {
@@ -72,6 +77,8 @@ export function openEditorSession(
     }
     editor = createEditorStore(services, projects, { ...request, mediaInfo, source, player });
     publishState({ status: 'ready', editor });
+    if (editor.hasSourceChanged)
+      notifications.show('The video has changed, so the edit was adjusted to fit it.');
   }
 
   loadEditor().catch(reportFailure);

@@ -1,3 +1,4 @@
+import { createDefaultRecipe } from '@/lib/editor/recipe';
 import { FileError, PlaybackError } from '@/lib/errors';
 import type { PrepareOptions } from '@/services/playableSources';
 import { type EditorRequest, openEditorSession, type SessionState } from '@/stores/editor/session';
@@ -38,6 +39,41 @@ test('merges initialRecipe over the default recipe', async () => {
   });
 
   expect(getEditor().recipe$.peek()).toMatchObject({ trimStartMs: 9_000, trimEndMs: 600_000 });
+});
+
+describe('a project whose source has become shorter', () => {
+  async function reopenProject() {
+    const context = await createTestStores();
+    const { projects, notifications } = context.stores;
+    const projectId = projects.createProject(
+      createVideo(),
+      createDefaultRecipe(createMediaInfo({ durationMs: 900_000 })),
+    );
+    const session = await openSession(context, { projectId });
+    return { ...session, notifications, getStoredRecipe: () => projects.getProject(projectId)?.recipe };
+  }
+
+  test('can be exported', async () => {
+    const { getEditor } = await reopenProject();
+
+    expect(getEditor().getProblemText()).toBeNull();
+  });
+
+  test('shows a notification', async () => {
+    const { notifications } = await reopenProject();
+
+    expect(notifications.current$.peek()?.text).toBe(
+      'The video has changed, so the edit was adjusted to fit it.',
+    );
+  });
+
+  test('keeps its stored recipe when it is closed with no change', async () => {
+    const { close, getStoredRecipe } = await reopenProject();
+
+    close();
+
+    expect(getStoredRecipe()?.trimEndMs).toBe(900_000);
+  });
 });
 
 test("reopens a project's recipe", async () => {
