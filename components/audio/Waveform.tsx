@@ -4,8 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '@/hooks/useColors';
 import { useWaveform } from '@/hooks/useWaveform';
-import { getSourceEnvelope, getSourceFadeGain } from '@/lib/audio/waveformEnvelope';
-import { getKeptSegments } from '@/lib/editor/timeMapping';
+import { getSourceEnvelope, getSourcePoints } from '@/lib/audio/waveformEnvelope';
 import type { TimeRange } from '@/lib/media/types';
 import type { EditorCore } from '@/stores/editor/types';
 
@@ -33,18 +32,16 @@ export function Waveform({ editor, visibleRange, width, height, showsFades }: Wa
   const buckets = useWaveform(editor, visibleRange, width / MIN_BAR_PITCH);
   const pixelsPerMs = width / (visibleRange.endMs - visibleRange.startMs);
   const formatX = (timeMs: number): string => ((timeMs - visibleRange.startMs) * pixelsPerMs).toFixed(1);
-  const audibleSegments = recipe.volume > 0 ? getKeptSegments(recipe) : [];
+  const isMuted = recipe.volume === 0;
   const fullScaleLevel = Math.max(MIN_FULL_SCALE_LEVEL, ...buckets.map(({ level }) => level ?? 0));
   const barWidth =
     buckets.length > 0 ? (buckets[0].endMs - buckets[0].startMs) * pixelsPerMs * BAR_WIDTH_RATIO : 0;
 
-  const bars = buckets.map(({ startMs, endMs, level }) => {
-    const timeMs = (startMs + endMs) / 2;
-    const isAudible =
-      level !== null &&
-      audibleSegments.some((segment) => timeMs >= segment.startMs && timeMs < segment.endMs);
-    const ratio =
-      ((level ?? 0) / fullScaleLevel) ** LEVEL_EXPONENT * (isAudible ? getSourceFadeGain(recipe, timeMs) : 1);
+  const centersMs = buckets.map(({ startMs, endMs }) => (startMs + endMs) / 2);
+  const bars = getSourcePoints(recipe, centersMs).map(({ timeMs, gain, isKept }, index) => {
+    const { level } = buckets[index];
+    const isAudible = level !== null && isKept && !isMuted;
+    const ratio = ((level ?? 0) / fullScaleLevel) ** LEVEL_EXPONENT * (isAudible ? gain : 1);
     const barHeight = Math.max(ratio * (height - 2 * ENVELOPE_STROKE_WIDTH), MIN_BAR_HEIGHT);
     return {
       isAudible,
@@ -54,7 +51,7 @@ export function Waveform({ editor, visibleRange, width, height, showsFades }: Wa
   const joinBars = (isAudible: boolean): string =>
     bars.map((bar) => (bar.isAudible === isAudible ? bar.path : '')).join('');
 
-  const envelope = showsFades && audibleSegments.length > 0 ? getSourceEnvelope(recipe) : [];
+  const envelope = showsFades && !isMuted ? getSourceEnvelope(recipe) : [];
   const envelopePoints = envelope.map(
     ({ timeMs, gain }) =>
       `${formatX(timeMs)} ${(ENVELOPE_STROKE_WIDTH / 2 + (1 - gain) * (height - ENVELOPE_STROKE_WIDTH)).toFixed(1)}`,

@@ -1,5 +1,5 @@
 import { getBucketMs, listBuckets } from '@/lib/audio/waveform';
-import { getSourceEnvelope } from '@/lib/audio/waveformEnvelope';
+import { getSourceEnvelope, getSourcePoints } from '@/lib/audio/waveformEnvelope';
 import { createDefaultRecipe } from '@/lib/editor/recipe';
 import { createWaveformStore } from '@/stores/audio/waveform';
 import { createMediaInfo } from '@/test/fakes/data';
@@ -110,6 +110,14 @@ describe('the fade envelope', () => {
         { timeMs: 20_000, gain: 1 },
       ],
     );
+  });
+
+  test('marks the times outside the trim and inside a cut as removed', () => {
+    const edit = { trimStartMs: 1_000, trimEndMs: 15_000, cutRanges: [{ startMs: 4_000, endMs: 6_000 }] };
+
+    const points = getSourcePoints({ ...recipe, ...edit }, [500, 2_000, 5_000, 6_000, 15_000]);
+
+    expect(points.map(({ isKept }) => isKept)).toEqual([false, true, false, true, false]);
   });
 
   test('fades in from the end of the source when it is reversed', () => {
