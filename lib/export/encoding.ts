@@ -77,7 +77,10 @@ function selectPresetEncoding(recipe: Recipe, mediaInfo: MediaInfo): Encoding {
   const audioBitrateBps = hasOutputAudio(recipe, mediaInfo) ? AUDIO_BITRATE_BPS : 0;
   const estimatedBytes = getSizeBytes(videoBitrateBps + audioBitrateBps, getOutputDurationMs(recipe));
 
-  const isLimitedToSource = recipe.resolution === 'original' && recipe.quality === 'high';
+  // A preset that a later crop made unavailable acts as Original.
+  const isOriginal =
+    RESOLUTION_SHORT_SIDES[recipe.resolution] > getShortSide(getEditedSize(recipe, mediaInfo));
+  const isLimitedToSource = isOriginal && recipe.quality === 'high';
   if (isLimitedToSource && estimatedBytes > mediaInfo.sizeBytes) {
     const bitrates = allocateBitrates(recipe, mediaInfo, mediaInfo.sizeBytes);
     return { ...size, ...bitrates, estimatedBytes: mediaInfo.sizeBytes };

@@ -43,6 +43,12 @@ test('Original at High never exceeds the source', () => {
   expect(estimate({}, { sizeBytes: 5_000_000 }).estimatedBytes).toBe(5_000_000);
 });
 
+test('a preset above the cropped picture has the limit of Original', () => {
+  const changes = { resolution: '720p', crop: { x: 0, y: 0, w: 600, h: 600 } } as const;
+
+  expect(estimate(changes, { sizeBytes: 5_000_000 }).estimatedBytes).toBe(5_000_000);
+});
+
 test('other presets can exceed the source', () => {
   expect(estimate({ quality: 'medium' }, { sizeBytes: 5_000_000 }).estimatedBytes).toBe(39_229_200);
 });
