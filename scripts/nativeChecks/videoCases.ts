@@ -85,6 +85,13 @@ export function createVideoCases(): ProcessingCase[] {
       [1000, DROPPED, 1016.5, DROPPED, 1033.5, DROPPED],
     ),
     {
+      title: 'times round to the nearest tick of 90 kHz, also after two hours',
+      operation: 'mp4Tick',
+      inputs: [[0, 41_708, 83_416, 125_125, 7_200_041_708]],
+      expected: [0, 41_711, 83_411, 125_122, 7_200_041_711],
+      tolerance: 0,
+    },
+    {
       title: 'the GL colour matrix is column-major',
       operation: 'glColorMatrix',
       inputs: [COLOR_MATRIX],
