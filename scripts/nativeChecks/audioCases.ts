@@ -123,6 +123,7 @@ function createAlignmentCases(): ProcessingCase[] {
   const samples100Ms = createNoise(4_800);
   const stereo100Ms = convertMonoToStereo(samples100Ms);
   const silence50Ms = new Array<number>(4_800).fill(0);
+  const silence150Ms = new Array<number>(14_400).fill(0);
   const createCase = (
     title: string,
     startMs: number,
@@ -135,9 +136,11 @@ function createAlignmentCases(): ProcessingCase[] {
   return [
     createCase('the stream starts on the frame at startUs', 101, [0, 100], [stereo100Ms.slice(96)]),
     createCase('a track that starts late begins with silence', 0, [50], [silence50Ms, stereo100Ms]),
-    createCase('a gap becomes silence', 0, [0, 150], [stereo100Ms, silence50Ms, stereo100Ms]),
-    createCase('an overlap is dropped', 0, [0, 50], [stereo100Ms, stereo100Ms.slice(4_800)]),
-    createCase('a rounded timestamp is no gap', 0, [0, 101], [stereo100Ms, stereo100Ms]),
+    createCase('a gap becomes silence', 0, [0, 250], [stereo100Ms, silence150Ms, stereo100Ms]),
+    createCase('an overlap is dropped', 0, [0, 100, 50], [stereo100Ms, stereo100Ms]),
+    createCase('an estimated timestamp is no gap', 0, [0, 152], [stereo100Ms, stereo100Ms]),
+    createCase('laced buffers follow one another', 0, [0, 0, 0], [stereo100Ms, stereo100Ms, stereo100Ms]),
+    createCase('the stream can start inside a lace', 201, [0, 0, 0], [stereo100Ms.slice(96)]),
     createCase('a start after the end gives no frames', 500, [0], []),
   ];
 }
