@@ -5,6 +5,8 @@ import { removeExtension } from '@/utils/fileName';
 const PHOTOS_SCHEME = 'ph://';
 const PHOTOS_FOLDER: FolderLocation = { id: 'photos', name: 'Photos', path: 'Photos' };
 const EXTERNAL_FOLDER: FolderLocation = { id: 'external', name: 'Other apps', path: '' };
+/** Android gives no name to the top level of a storage volume. */
+const VOLUME_ROOT_NAME = 'Storage';
 
 export function isPhotosUri(uri: string): boolean {
   return uri.startsWith(PHOTOS_SCHEME);
@@ -12,7 +14,8 @@ export function isPhotosUri(uri: string): boolean {
 
 /** Never empty: an iOS video may be in no album, and a file from another app is in no folder. */
 export function getFolders({ uri, folders }: VideoDetails): FolderLocation[] {
-  if (folders.length > 0) return folders;
+  if (folders.length > 0)
+    return folders.map((folder) => ({ ...folder, name: folder.name || VOLUME_ROOT_NAME }));
   return [isPhotosUri(uri) ? PHOTOS_FOLDER : EXTERNAL_FOLDER];
 }
 

@@ -17,10 +17,14 @@ import { createPlayhead } from './playhead';
 import { createTransport } from './transport';
 import { createViewBinding, registerViewBinding } from './viewBinding';
 
+/** Android's default of about 140 MB is on the Java heap, which an export shares and which may hold only 192 MB. */
+const MAX_BUFFER_BYTES = 64_000_000;
+
 export function createPlayer(role: PlayerRole): VideoPlayer {
   const expoPlayer = createVideoPlayer(null);
   expoPlayer.audioMixingMode = 'doNotMix';
   expoPlayer.preservesPitch = true;
+  expoPlayer.bufferOptions = { maxBufferBytes: MAX_BUFFER_BYTES };
   ignoreFailure(OffcutMedia.configurePlayer(expoPlayer));
 
   const emitter = createEmitter<VideoPlayerEvents>();

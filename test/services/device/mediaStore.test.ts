@@ -82,6 +82,16 @@ describe('scan', () => {
     expect(await createMediaStore().listVideos()).toHaveLength(1000);
   });
 
+  test('names the unnamed bucket at the root of a volume', async () => {
+    const folders = [{ id: '1', name: '', path: '/storage/emulated/0' }];
+    nativeModule.queryVideos.mockResolvedValue([createDetails({ folders })]);
+    const store = createMediaStore();
+
+    await store.listVideos();
+
+    expect(await store.listFolders()).toMatchObject([{ name: 'Storage' }]);
+  });
+
   test('maps a row to a VideoItem', async () => {
     nativeModule.queryVideos.mockResolvedValue([createDetails()]);
 
