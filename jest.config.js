@@ -44,6 +44,8 @@ const createPhoneProject = (platform) => ({
 });
 
 module.exports = {
+  // Jest's default leaves one core idle, which on two cores runs every file in sequence.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {
