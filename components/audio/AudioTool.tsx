@@ -3,12 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { borderWidths, radii, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { formatEqualizer, formatFade } from '@/lib/audio/labels';
-import { getFadeDurations } from '@/lib/audio/parameters';
-import type { Recipe } from '@/lib/editor/recipe';
+import { formatEqualizer } from '@/lib/audio/labels';
 import { formatAudioTrack } from '@/lib/media/labels';
 import type { EditorStore } from '@/stores/editor/editor';
 
@@ -18,18 +15,6 @@ import { EditorTrackSheet } from './EditorTrackSheet';
 import { NormalizeSwitch } from './NormalizeSwitch';
 import { TimingSliders } from './TimingSliders';
 import { VolumeSlider } from './VolumeSlider';
-
-/** Explains why the preview or the export will not sound as the controls suggest. */
-function findNoticeText(recipe: Recipe, isTrackDecodable: boolean): string | null {
-  if (recipe.volume === 0) return null;
-  if (!isTrackDecodable)
-    return "This phone can't play this audio track. Choose another one or mute the video.";
-
-  const { fadeInMs, fadeOutMs } = getFadeDurations(recipe);
-  if (fadeInMs === recipe.fadeInMs && fadeOutMs === recipe.fadeOutMs) return null;
-  const shortenedFades = [fadeInMs, fadeOutMs].filter((durationMs) => durationMs > 0).map(formatFade);
-  return `Fading is shortened to ${shortenedFades.join(' and ')} to fit the clip.`;
-}
 
 export function AudioTool({ editor }: { editor: EditorStore }): ReactNode {
   const colors = useColors();
@@ -49,7 +34,6 @@ export function AudioTool({ editor }: { editor: EditorStore }): ReactNode {
   }
 
   const track = audioTracks.at(recipe.audioTrackIndex);
-  const noticeText = findNoticeText(recipe, Boolean(editor.source.audioTracks[recipe.audioTrackIndex]));
   const cardStyle = [styles.card, { borderColor: colors.outline, backgroundColor: colors.surface }];
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -76,7 +60,6 @@ export function AudioTool({ editor }: { editor: EditorStore }): ReactNode {
           style={[cardStyle, styles.halfCard]}
         />
       </View>
-      {noticeText !== null && <Notice text={noticeText} style={styles.notice} />}
       <EditorEqualizerSheet editor={editor} isOpen={openSheet === 'equalizer'} onClose={closeSheet} />
       <EditorTrackSheet editor={editor} isOpen={openSheet === 'track'} onClose={closeSheet} />
     </View>
@@ -94,5 +77,4 @@ const styles = StyleSheet.create({
   },
   halfCard: { flexGrow: 1, flexBasis: 160 },
   switchCard: { gap: spacing.xs },
-  notice: { marginTop: spacing.xs },
 });

@@ -14,8 +14,8 @@ import { ConvertFlow } from './ConvertFlow';
 const SKELETON_HEIGHTS = [96, 48, 44, 52];
 
 export function ConvertContent({ video, onClose }: { video: VideoItem; onClose: () => void }): ReactNode {
-  const { mediaInfo, errorCode } = useMediaInfo(video);
-  if (mediaInfo) return <ConvertFlow video={video} mediaInfo={mediaInfo} onClose={onClose} />;
+  const { mediaInfo, errorCode: probeErrorCode } = useMediaInfo(video);
+  const errorCode = mediaInfo?.videoCodec === null ? 'no_video_track' : probeErrorCode;
   if (errorCode) {
     const { title, detail } = getErrorText(errorCode);
     return (
@@ -24,6 +24,7 @@ export function ConvertContent({ video, onClose }: { video: VideoItem; onClose: 
       </EmptyState>
     );
   }
+  if (mediaInfo) return <ConvertFlow video={video} mediaInfo={mediaInfo} onClose={onClose} />;
   return (
     <View accessible role="progressbar" aria-label="Reading the video" style={styles.skeletons}>
       {SKELETON_HEIGHTS.map((height) => (

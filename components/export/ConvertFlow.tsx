@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useStores } from '@/contexts/StoresContext';
 import { createDefaultRecipe, type Recipe } from '@/lib/editor/recipe';
+import { isLosslessSource } from '@/lib/export/lossless';
 import type { VideoItem } from '@/lib/library/types';
 import type { MediaInfo } from '@/lib/media/types';
 
@@ -18,10 +19,10 @@ interface ConvertFlowProps {
 export function ConvertFlow({ video, mediaInfo, onClose }: ConvertFlowProps): ReactNode {
   const navigation = useNavigation();
   const { projects } = useStores();
-  const [recipe, setRecipe] = useState<Recipe>(() => ({
-    ...createDefaultRecipe(mediaInfo),
-    isLossless: true,
-  }));
+  const [recipe, setRecipe] = useState<Recipe>(() => {
+    const defaultRecipe = createDefaultRecipe(mediaInfo);
+    return { ...defaultRecipe, isLossless: isLosslessSource(mediaInfo, defaultRecipe.audioTrackIndex) };
+  });
   const [projectId, setProjectId] = useState<string | null>(null);
 
   function saveProject(): string {

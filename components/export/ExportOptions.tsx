@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useEditorLayout } from '@/hooks/useEditorLayout';
 import { useKeyframeRange } from '@/hooks/useKeyframeRange';
 import { findRecipeProblem } from '@/lib/editor/validation';
 import { estimateOutput, getMinTargetSizeBytes } from '@/lib/export/estimate';
@@ -25,6 +26,7 @@ export function ExportOptions({
   onExport,
   ...controlProps
 }: RecipeControlProps & { sourceUri: string; onExport: () => void }): ReactNode {
+  const { isCompact } = useEditorLayout();
   const { recipe, mediaInfo, onChange } = controlProps;
   const { targetSizeBytes } = recipe;
   const [isTypedSizeValid, setIsTypedSizeValid] = useState(true);
@@ -54,7 +56,7 @@ export function ExportOptions({
   }
 
   return (
-    <View style={styles.options}>
+    <View style={{ gap: isCompact ? spacing.sm : spacing.md }}>
       <SizeComparison mediaInfo={mediaInfo} estimate={estimate} />
       {estimate.estimatedBytes > mediaInfo.sizeBytes && (
         <Notice tone="warning" text="The new file will be larger than the original." />
@@ -71,10 +73,10 @@ export function ExportOptions({
       <View>
         <Switch label="Fit to size" value={hasTargetSize} onChange={toggleTargetSize} />
         <LosslessSwitch {...controlProps} keyframeRange={keyframeRange} />
-        <Field label="Format" isInline>
-          <Text variant="rowTitle">MP4 (H.264 / AAC)</Text>
-        </Field>
       </View>
+      <Field label="Format" isInline>
+        <Text variant="rowTitle">MP4 (H.264 / AAC)</Text>
+      </Field>
       {omittedTracks !== null && <Notice text={omittedTracks} />}
       <Button label="Export" isDisabled={problem !== null || hasInvalidText} onPress={onExport} />
       <Text variant="detail" color="textMuted" style={styles.footnote}>
@@ -85,6 +87,5 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-  footnote: { marginTop: spacing.xs, textAlign: 'center' },
+  footnote: { textAlign: 'center' },
 });

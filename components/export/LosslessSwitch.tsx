@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { Recipe } from '@/lib/editor/recipe';
 import { findLosslessBlocker, isLosslessExport, isLosslessSource } from '@/lib/export/lossless';
 import type { TimeRange } from '@/lib/media/types';
@@ -29,11 +31,17 @@ export function LosslessSwitch({
     <>
       <Switch
         label="Lossless"
-        detail={blocker ?? 'Copies the video as it is, in seconds'}
+        detail={blocker === null ? 'Copies the video as it is, in seconds' : undefined}
         value={isLosslessExport(recipe, mediaInfo)}
         isDisabled={blocker !== null}
         onChange={(isLossless) => onChange(isLossless ? LOSSLESS_OUTPUT : { isLossless })}
       />
+      {/* Outside the switch, which is too dim to read while it is disabled. */}
+      {blocker !== null && (
+        <Text variant="detail" color="textMuted" style={styles.blocker}>
+          {blocker}
+        </Text>
+      )}
       {keyframeRange && (
         <Text variant="detail" color="primaryText" isTabular>
           The trim snaps to keyframes: {formatPreciseTime(keyframeRange.startMs)} –{' '}
@@ -43,3 +51,7 @@ export function LosslessSwitch({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  blocker: { marginTop: -spacing.sm },
+});

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: spacing.md,
-    marginBottom: spacing.sm,
+    marginBottom: spacing.xs,
   },
   estimate: { flexShrink: 1, alignItems: 'flex-end' },
   change: { textAlign: 'right' },

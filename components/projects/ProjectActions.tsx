@@ -10,6 +10,7 @@ import { useShareVideo } from '@/hooks/useShareVideo';
 import { getErrorText } from '@/lib/errorText';
 import type { VideoItem } from '@/lib/library/types';
 import type { Project } from '@/lib/projects/project';
+import { canRetryProject } from '@/lib/projects/recovery';
 
 const PROBLEM_TEXTS = {
   missing: "This project's video was deleted or moved off the phone. The edit is kept in case it comes back.",
@@ -56,7 +57,7 @@ export function ProjectActions({
       )}
       <View>
         {video && <ActionRow icon="content-cut" label="Open in editor" onPress={() => closeAndRun(onEdit)} />}
-        {video && status === 'failed' && (
+        {video && canRetryProject(project) && (
           <ActionRow
             icon="refresh"
             label="Retry export"

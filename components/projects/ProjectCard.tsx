@@ -11,6 +11,7 @@ import { useColors } from '@/hooks/useColors';
 import type { ProjectSource } from '@/hooks/useProjectSource';
 import { getErrorText } from '@/lib/errorText';
 import type { Project } from '@/lib/projects/project';
+import { canRetryProject } from '@/lib/projects/recovery';
 
 import { ProjectStatusTag } from './ProjectStatusTag';
 import { ProjectThumbnail } from './ProjectThumbnail';
@@ -65,7 +66,7 @@ export function ProjectCard({
           <View style={styles.inert}>
             <ProjectStatusTag project={project} problem={problem} />
           </View>
-          {video && project.status === 'failed' && (
+          {video && canRetryProject(project) && (
             <Touchable
               aria-label={`Retry ${title}`}
               onPress={() => exports.enqueue(project.id, video)}

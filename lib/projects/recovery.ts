@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@/lib/errors';
 
+import type { Project } from './project';
+
 type RecoveryAction = 'retry' | 'grantPermission' | 'changeOutput' | 'edit' | 'none';
 
 const RECOVERY_ACTIONS: Partial<Record<ErrorCode, RecoveryAction>> = {
@@ -31,4 +33,9 @@ export function getRecoveryAction(errorCode: ErrorCode): RecoveryAction {
 /** False when the same recipe on the same file fails the same way. */
 export function isRetryable(errorCode: ErrorCode): boolean {
   return ['retry', 'grantPermission'].includes(getRecoveryAction(errorCode));
+}
+
+/** For a project whose source is present. A file that was missing may have come back, so that failure counts too. */
+export function canRetryProject({ error }: Project): boolean {
+  return error !== undefined && (isRetryable(error) || error === 'file_not_found');
 }

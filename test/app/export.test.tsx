@@ -91,6 +91,17 @@ describe('the export sheet', () => {
     expect(screen.getByRole('switch', { name: 'Lossless' })).toBeChecked();
   });
 
+  test('"Convert to MP4" offers no options for a file with no picture', async () => {
+    await renderApp({
+      videos: [{ ...VIDEO, fileName: 'Canyon road.mkv' }],
+      mediaInfos: { [VIDEO.id]: { videoCodec: null, width: 0, height: 0 } },
+    });
+
+    await runVideoAction('Convert to MP4');
+
+    expect(screen.getByRole('heading', { name: 'This file has no picture' })).toBeOnTheScreen();
+  });
+
   test('an edit other than a trim disables Lossless and says why', async () => {
     await renderProjects({ recipe: { speed: 2 } });
     await pressControl('Open Canyon road');
@@ -182,6 +193,12 @@ describe('Projects', () => {
     await pressControl('Retry Canyon road');
 
     expect(getStartedRecipe(services).trimStartMs).toBe(4_000);
+  });
+
+  test('offers no retry for a failure that needs an edit', async () => {
+    await renderProjects({ exportStatus: { status: 'failed', error: 'unsupported_audio_codec' } });
+
+    expect(screen.queryByRole('button', { name: 'Retry Canyon road' })).toBeNull();
   });
 
   test('duplicates a project', async () => {
