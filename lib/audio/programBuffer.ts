@@ -11,6 +11,8 @@ const RETAINED_FRAMES = convertMsToFrames(1_000);
 const PREROLL_FRAMES = convertMsToFrames(100);
 /** A gap of up to this many lookaheads is decoded through. Reopening would never catch up with a slow decoder. */
 const MAX_GAP_LOOKAHEAD_COUNT = 2;
+/** Covers the time that a decoder takes to open, at the highest speed. */
+const OPENING_CHUNK_COUNT = 4;
 
 /** A sliding window of decoded audio around the playhead. Frames count in program time. */
 export interface ProgramBuffer {
@@ -26,7 +28,12 @@ interface DecodedRange {
   stream: ProgramStream;
   startFrame: number;
   chunks: PcmChunk[];
+  /** The stream's next chunks that were taken from the `Opening`, and are therefore dropped. */
+  duplicateCount: number;
 }
+
+/** The first chunks after the latest jump. An A-B loop jumps there again, and need not wait for the decoder. */
+type Opening = Pick<DecodedRange, 'source' | 'startFrame' | 'chunks'>;
 
 function getEndFrame({ startFrame, chunks }: DecodedRange): number {
   return startFrame + chunks.length * CHUNK_FRAMES;
@@ -39,6 +46,7 @@ export function createProgramBuffer(
   let range: DecodedRange | null = null;
   /** The range with a read in flight. There is at most one, so rapid seeks open one decoder at a time. */
   let decodingRange: DecodedRange | null = null;
+  let opening: Opening | null = null;
   let targetEndFrame = 0;
 
   function replaceRange(nextRange: DecodedRange | null): void {
@@ -46,11 +54,32 @@ export function createProgramBuffer(
     range = nextRange;
   }
 
+  /** The stream always starts at the opening, so that its samples join the reused ones exactly. */
+  function openRange(source: ProgramSource, playheadFrame: number): DecodedRange {
+    const offsetFrames = playheadFrame - (opening?.startFrame ?? Infinity);
+    if (opening?.source !== source || offsetFrames < 0 || offsetFrames >= CHUNK_FRAMES) {
+      opening = { source, startFrame: playheadFrame - PREROLL_FRAMES, chunks: [] };
+    }
+    const { startFrame, chunks } = opening;
+    const stream = createProgramStream(decoder, source, startFrame);
+    return { source, stream, startFrame, chunks: [...chunks], duplicateCount: chunks.length };
+  }
+
+  function addChunk(targetRange: DecodedRange, chunk: PcmChunk): void {
+    if (targetRange.duplicateCount > 0) {
+      targetRange.duplicateCount -= 1;
+      return;
+    }
+    if (opening && opening.chunks.length < OPENING_CHUNK_COUNT) opening.chunks.push(chunk);
+    targetRange.chunks.push(chunk);
+    listeners.onChunk();
+  }
+
   async function decodeChunk(targetRange: DecodedRange): Promise<void> {
     decodingRange = targetRange;
     try {
-      targetRange.chunks.push(await targetRange.stream.read(CHUNK_FRAMES));
-      if (targetRange === range) listeners.onChunk();
+      const chunk = await targetRange.stream.read(CHUNK_FRAMES);
+      if (targetRange === range) addChunk(targetRange, chunk);
     } catch (error) {
       if (targetRange === range) {
         range = null;
@@ -72,15 +101,7 @@ export function createProgramBuffer(
         range?.source === source &&
         playheadFrame >= range.startFrame &&
         playheadFrame <= getEndFrame(range) + lookaheadFrames * MAX_GAP_LOOKAHEAD_COUNT;
-      if (!isReachable) {
-        const startFrame = playheadFrame - PREROLL_FRAMES;
-        replaceRange({
-          source,
-          startFrame,
-          chunks: [],
-          stream: createProgramStream(decoder, source, startFrame),
-        });
-      }
+      if (!isReachable) replaceRange(openRange(source, playheadFrame));
       while (range?.chunks.length && range.startFrame + CHUNK_FRAMES < playheadFrame - RETAINED_FRAMES) {
         range.chunks.shift();
         range.startFrame += CHUNK_FRAMES;

@@ -106,6 +106,33 @@ test('stays silent while the player buffers after a seek', async () => {
   expect(getRenderedMs()).toBeNull();
 });
 
+describe('a second jump to the same position, as in an A-B loop', () => {
+  async function repeatLoop(decoderStallMs: number) {
+    const simulation = await startPlayback();
+    await simulation.advance(10_000);
+    simulation.state.decoderStallEndMs = simulation.state.wallTimeMs + decoderStallMs;
+    simulation.seekTo(60_000);
+    return simulation;
+  }
+
+  test('has sound before the decoder has opened', async () => {
+    const { advance, getErrorMs } = await repeatLoop(1_000);
+
+    await advance(300);
+
+    expectSynchronized(getErrorMs());
+  });
+
+  test('continues past the reused audio without a correction', async () => {
+    const { state, advance, getErrorMs } = await repeatLoop(1_000);
+
+    await advance(5_000);
+
+    expectSynchronized(getErrorMs());
+    expect(state.queueCount).toBe(2);
+  });
+});
+
 test('follows a jump that has no seek event, as from the lock screen', async () => {
   const { state, advance, getErrorMs } = await startPlayback();
 
