@@ -62,7 +62,8 @@ export function FullScreenPlayer({ layout }: { layout: PlayerLayout }): ReactNod
       <StatusBar style="light" animated hidden={isLandscape || (isLoaded && !hasControls)} />
       {isLoaded ? (
         <>
-          <GestureSurface layout={layout} />
+          {/* On Android, gestures would be recognized through the side panel's transparent backdrop. */}
+          {!isPanelOpen && <GestureSurface layout={layout} />}
           <FadingLayer isShown={hasControls}>
             <Scrim edge="top" height={headerHeight} />
             <Scrim edge="bottom" height={footerHeight} />

@@ -29,6 +29,7 @@ export function PlaybackFailure({ errorCode, isCompact }: PlaybackFailureProps):
   const hasNext = useSelector(() => playback.queue.getAdjacentVideo(1) !== undefined);
   const { title, detail } = getErrorText(errorCode);
   const accessIcon = ACCESS_FAILURE_ICONS[errorCode];
+  const isFileGone = errorCode === 'file_not_found';
 
   function openSettings(): void {
     mediaStore.openSystemSettings().catch(() => notifications.show("System settings couldn't be opened."));
@@ -44,15 +45,13 @@ export function PlaybackFailure({ errorCode, isCompact }: PlaybackFailureProps):
       {!accessIcon && (
         <Button label="Info" icon="information-outline" onPress={() => playback.controls.openPanel('info')} />
       )}
-      {accessIcon && errorCode !== 'file_not_found' && (
-        <Button label="Try again" onPress={() => void playback.retry()} />
-      )}
+      {accessIcon && !isFileGone && <Button label="Try again" onPress={() => void playback.retry()} />}
       {errorCode === 'permission_denied' ? (
         <Button label="Open settings" variant="secondary" onPress={openSettings} />
       ) : (
         <Button
           label={hasNext ? 'Play next' : 'Close'}
-          variant="secondary"
+          variant={isFileGone ? 'primary' : 'secondary'}
           onPress={hasNext ? () => void playback.openAdjacent(1) : playback.close}
         />
       )}

@@ -10,6 +10,8 @@ import { useColors } from '@/hooks/useColors';
 import type { PlayerLayout } from '@/hooks/usePlayerLayout';
 import { getMiniPictureRect, getPictureRect, getPictureSize, interpolateRect } from '@/lib/player/layout';
 
+import { SoundOnlyArtwork } from './SoundOnlyArtwork';
+
 /** The app's one main video view, anywhere between the mini player's frame and the full screen. */
 export function VideoSurface({ layout }: { layout: PlayerLayout }): ReactNode {
   const colors = useColors();
@@ -56,7 +58,7 @@ export function VideoSurface({ layout }: { layout: PlayerLayout }): ReactNode {
       </Animated.View>
       {(status !== 'ready' || isAudioOnly) && (
         <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.videoBackground }]}>
-          {isAudioOnly && <Icon name="music-box" size={isMini ? 28 : 160} color="outline" />}
+          {isAudioOnly && <SoundOnlyArtwork />}
           {isMini && status === 'failed' && <Icon name="alert-circle-outline" color="errorText" />}
         </View>
       )}

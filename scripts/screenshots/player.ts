@@ -1,7 +1,10 @@
+import { execFileSync } from 'node:child_process';
+
 import type { Page } from 'playwright-core';
 
 import { pressControl } from '@/dev/browser/pressControl';
 import type { CaptureOptions, FlowContext, ScreenshotFlow } from '@/dev/browser/screenshotFlow';
+import type { ErrorBody } from '@/dev/server/server';
 import type { Point } from '@/lib/player/gestures';
 
 const ALL_SCREENS: CaptureOptions = { isAlwaysDark: true, screens: ['portrait', 'small', 'landscape'] };
@@ -92,6 +95,40 @@ async function captureMenu(context: FlowContext): Promise<void> {
   }
 }
 
+/** The file becomes unreadable while it plays. */
+function createAccessFailureFlow(name: string, code: ErrorBody['code']): ScreenshotFlow {
+  return {
+    name,
+    async run({ page, capture }) {
+      await openPausedVideo(page, 'Meadow in May');
+      const error: ErrorBody = { className: 'FileError', code, message: `The flow injected code=${code}` };
+      await page.route(/\/methods\/getSizeBytes/, (route) => route.fulfill({ json: { error } }));
+      await page.locator('video').dispatchEvent('error');
+      await page.getByRole('button', { name: 'Play', exact: true }).waitFor({ state: 'detached' });
+      await capture(name, ALL_SCREENS);
+    },
+  };
+}
+
+async function captureSoundOnly({ page, capture }: FlowContext): Promise<void> {
+  const ffmpegArguments = '-v error -f lavfi -i sine=d=30 -c:a aac -f mp4 -movflags empty_moov -'.split(' ');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'Import from Files'),
+  ]);
+  await chooser.setFiles({
+    name: 'Lecture.mp4',
+    mimeType: 'video/mp4',
+    buffer: execFileSync('ffmpeg', ffmpegArguments),
+  });
+  await page.getByText('Imported 1 video').waitFor();
+  await openPausedVideo(page, 'Lecture');
+  await page.getByText('Imported 1 video').waitFor({ state: 'detached' });
+  await capture('sound-only', ALL_SCREENS);
+  await pressControl(page, 'Minimize player');
+  await capture('sound-only-mini', { screens: ['portrait'] });
+}
+
 function createGestureFlow(screen: 'portrait' | 'landscape', width: number, height: number): ScreenshotFlow {
   const getPoint = (x: number, y: number): Point => ({ x: x * width, y: y * height });
   return {
@@ -175,6 +212,9 @@ export const flows: ScreenshotFlow[] = [
       await capture('unplayable-info', ALL_SCREENS);
     },
   },
+  createAccessFailureFlow('deleted', 'file_not_found'),
+  createAccessFailureFlow('permission-lost', 'permission_denied'),
+  { name: 'sound-only', scenario: { os: 'ios' }, run: captureSoundOnly },
   {
     name: 'preparing',
     scenario: { os: 'ios' },

@@ -110,7 +110,8 @@ export function createPlaybackStore(services: Services, stores: CoreStores): Pla
   }
 
   function expand(): void {
-    controls.show();
+    // Another app can open a file while a panel shows or the controls are locked.
+    controls.reset();
     presentation$.set('full');
   }
 
@@ -134,6 +135,10 @@ export function createPlaybackStore(services: Services, stores: CoreStores): Pla
 
   subscribeToPlayer(player, { abRepeat, controls, loader, resume, sleepTimer, transport }, autoplayNext);
   controls.panel$.onChange(abRepeat.dismissProblem);
+  // An open sheet would hide the reason for a failure.
+  loader.state$.onChange(({ value }) => {
+    if (value.status === 'failed') controls.reset();
+  });
 
   return {
     player,
@@ -160,7 +165,7 @@ export function createPlaybackStore(services: Services, stores: CoreStores): Pla
     startPictureInPicture: background.startPictureInPicture,
 
     minimize() {
-      if (loader.state$.peek().status === 'failed' || transport.isEnded$.peek()) return close();
+      if (loader.state$.peek().status === 'failed') return close();
       saveExactPosition();
       leaveFullScreen('mini');
     },

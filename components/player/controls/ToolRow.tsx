@@ -1,3 +1,4 @@
+import { useSelector } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,7 @@ export function ToolRow({ isLandscape, onRotate }: ToolRowProps): ReactNode {
   const { supportsPictureInPicture } = useServices().videoPlayer;
   const { playback, preferences } = useStores();
   const openEditor = useOpenEditor();
+  const hasPicture = useSelector(() => playback.loader.videoSize$.get().width > 0);
   const variant = isLandscape ? 'overlay' : 'plain';
   const cycleScaleMode = (): void =>
     preferences.update({ scaleMode: getNextScaleMode(preferences.values$.peek().scaleMode) });
@@ -39,7 +41,7 @@ export function ToolRow({ isLandscape, onRotate }: ToolRowProps): ReactNode {
           <IconButton icon="content-cut" label="Edit video" onPress={() => openEditor()} />
         </>
       )}
-      {supportsPictureInPicture && (
+      {supportsPictureInPicture && hasPicture && (
         <IconButton
           icon="picture-in-picture-bottom-right"
           label="Picture-in-picture"

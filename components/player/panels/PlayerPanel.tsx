@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import type { PlayerLayout } from '@/hooks/usePlayerLayout';
 import type { PanelName } from '@/stores/player/controls';
@@ -41,6 +42,9 @@ export function PlayerPanel({ layout }: { layout: PlayerLayout }): ReactNode {
   const video = useSelector(loader.video$);
   // A sheet's content renders in a portal, outside the navigation context.
   const openEditor = useOpenEditor();
+  const openMenu = (): void => controls.openPanel('menu');
+
+  useBackHandler(isOpen && isOpenedFromMenu, openMenu);
 
   const pages: Record<PanelName, ReactNode> = {
     menu: <PlaybackMenu />,
@@ -61,12 +65,7 @@ export function PlayerPanel({ layout }: { layout: PlayerLayout }): ReactNode {
     onClose: controls.closePanel,
     title: TITLES[name],
     headerStart: isOpenedFromMenu && (
-      <IconButton
-        icon="arrow-left"
-        label="Back to menu"
-        onPress={() => controls.openPanel('menu')}
-        style={styles.back}
-      />
+      <IconButton icon="arrow-left" label="Back to menu" onPress={openMenu} style={styles.back} />
     ),
     headerEnd: name === 'equalizer' && <PlayerEqualizerSwitch />,
   };

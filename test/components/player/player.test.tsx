@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Platform } from 'react-native';
 
 import { PlaybackMenu } from '@/components/player/panels/PlaybackMenu';
 import { FileError } from '@/lib/errors';
@@ -11,6 +12,8 @@ import { LANDSCAPE, PORTRAIT, renderPlayer, setWindowSize } from './renderPlayer
 
 const HIDDEN = { includeHiddenElements: true };
 const queryButton = (name: string) => screen.queryByRole('button', { name });
+
+const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 
 describe('controls', () => {
   test('skip 10 s each way', async () => {
@@ -120,6 +123,24 @@ describe.each([
     await pressSystemBack();
 
     expect([playback.controls.panel$.get().isOpen, playback.presentation$.get()]).toEqual([false, 'full']);
+  });
+
+  testOnAndroid('returns from one of its pages on the back button', async () => {
+    await renderPlayer({ windowSize });
+    await pressControl('Playback menu');
+    await pressControl('Sleep timer: Off');
+
+    await pressSystemBack();
+
+    expect(screen.getByRole('heading', { name: 'Playback' })).toBeOnTheScreen();
+  });
+
+  test('removes the gestures of the picture while it is open', async () => {
+    await renderPlayer({ windowSize });
+
+    await pressControl('Playback menu');
+
+    expect(screen.queryByLabelText('Show controls', HIDDEN)).toBeNull();
   });
 
   test('applies and remembers the scaling', async () => {

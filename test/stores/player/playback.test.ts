@@ -1,3 +1,4 @@
+import { FileError } from '@/lib/errors';
 import { createStores, startStores } from '@/stores';
 import { createVideo } from '@/test/fakes/data';
 import { createFakeServices } from '@/test/fakes/services';
@@ -66,12 +67,12 @@ describe('end of a video', () => {
     expect(player.state).toMatchObject({ positionMs: 60_000, isPlaying: true, source: { title: 'Second' } });
   });
 
-  test('closes instead of minimizing', async () => {
+  test('minimizes to the mini player', async () => {
     const { playback } = await playToEnd();
 
     playback.minimize();
 
-    expect(playback.presentation$.get()).toBe('closed');
+    expect(playback.presentation$.get()).toBe('mini');
   });
 });
 
@@ -83,6 +84,15 @@ describe('presentation', () => {
     await playback.open({ ...FIRST_VIDEO });
 
     expect([playback.presentation$.get(), player.load.mock.calls.length]).toEqual(['full', 1]);
+  });
+
+  test('closes an open panel when playback fails', async () => {
+    const { playback, player } = await startPlayback();
+    playback.controls.openPanel('equalizer');
+
+    player.emit('error', { error: new FileError('file_not_found', 'The file was deleted') });
+
+    expect(playback.controls.panel$.get().isOpen).toBe(false);
   });
 
   test('unloads the source on close', async () => {
@@ -181,6 +191,16 @@ describe('open with Offcut', () => {
 
     expect(player.state).toMatchObject({ isPlaying: true, source: { uri: 'content://mail/1' } });
     expect(playback.presentation$.get()).toBe('full');
+  });
+
+  test('unlocks the controls of the video that it replaces', async () => {
+    const { playback, services } = await startPlayback();
+    playback.controls.setLocked(true);
+
+    services.lifecycle.openFile(SECOND_VIDEO.uri);
+    await flushPromises();
+
+    expect(playback.controls.isLocked$.get()).toBe(false);
   });
 
   test('plays the file that launched the app once stored data has loaded', async () => {
