@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useStores } from '@/contexts/StoresContext';
+import { useMiniPlayerInset } from '@/hooks/useMiniPlayerInset';
 
 /** The window width in which the longer line of the headline fits at full size. */
 const FULL_HEADLINE_WIDTH = 370;
@@ -21,13 +22,13 @@ const GUARANTEES: { icon: IconName; text: string }[] = [
 export function PermissionGateScreen(): ReactNode {
   const { mediaStore } = useServices();
   const { access } = useStores();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useSafeAreaInsets().bottom + useMiniPlayerInset() + spacing.sm;
   const headlineStyle =
     useWindowDimensions().width < FULL_HEADLINE_WIDTH ? styles.narrowHeadline : styles.headline;
 
   return (
     <Screen>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.sm }]}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <GateIllustration />
         <View accessible role="heading">
           <Text variant="screenTitle" maxFontSizeMultiplier={1} style={headlineStyle}>

@@ -33,8 +33,10 @@ export function RootNavigator(): ReactNode {
   const isGateVisible = useSelector(() => access.isGateVisible());
   const isPlayerFull = useSelector(() => playback.presentation$.get() === 'full');
   const miniPlayerInset = useMiniPlayerInset();
-  const [stackDepth, setStackDepth] = useState(0);
-  const hasTabBar = !isGateVisible && stackDepth === 0;
+  const [routeName, setRouteName] = useState('Home');
+  const hasTabBar = !isGateVisible && routeName === 'Home';
+  // The editor's tool bar is as high as the tab bar.
+  const bottomBarHeight = hasTabBar || routeName === 'Editor' ? TAB_BAR_HEIGHT : 0;
 
   const { background } = theme.colors;
   const baseTheme = theme.dark ? DarkTheme : DefaultTheme;
@@ -46,7 +48,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       documentTitle={{ enabled: false }}
-      onStateChange={(state) => setStackDepth(state?.index ?? 0)}
+      onStateChange={(state) => setRouteName(state?.routes[state.index].name ?? 'Home')}
     >
       <StatusBar style="auto" />
       <ModalHost>
@@ -69,9 +71,7 @@ export function RootNavigator(): ReactNode {
           </VideoActionsProvider>
         </View>
         <PlayerLayer hasTabBar={hasTabBar} />
-        <NotificationBar
-          bottomOffset={isPlayerFull ? 0 : miniPlayerInset + (hasTabBar ? TAB_BAR_HEIGHT : 0)}
-        />
+        <NotificationBar bottomOffset={isPlayerFull ? 0 : miniPlayerInset + bottomBarHeight} />
       </ModalHost>
     </NavigationContainer>
   );

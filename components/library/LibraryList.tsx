@@ -2,7 +2,7 @@ import { useSelector } from '@legendapp/state/react';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -58,7 +58,7 @@ export function LibraryList<Item>({
   }
 
   const scrollProps = {
-    keyboardDismissMode: 'on-drag',
+    onScrollBeginDrag: Keyboard.dismiss,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: (
       <RefreshControl

@@ -34,6 +34,7 @@ export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoAct
   ];
 
   function toggleFavorite(): void {
+    onClose();
     favorites.setFavorite(video.id, !isFavorite);
     if (isFavorite)
       notifications.show('Removed from favorites', {
@@ -43,13 +44,19 @@ export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoAct
   }
 
   function removeFromHistory(): void {
+    onClose();
     const restoreVideo = watchHistory.removeVideo(video.id);
     notifications.show('Removed from history', { label: 'Undo', onPress: restoreVideo });
   }
 
-  function closeAndRun(action: () => void): void {
+  function openEditor(): void {
     onClose();
-    action();
+    navigation.navigate('Editor', { video });
+  }
+
+  function openShareSheet(): void {
+    onClose();
+    shareVideo(video);
   }
 
   return (
@@ -59,28 +66,16 @@ export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoAct
         <ActionRow
           icon={isFavorite ? 'heart-off-outline' : 'heart-outline'}
           label={isFavorite ? 'Remove from favorites' : 'Favorite'}
-          onPress={() => closeAndRun(toggleFavorite)}
+          onPress={toggleFavorite}
         />
         <ActionRow icon="information-outline" label="Info" onPress={onShowInfo} />
-        <ActionRow
-          icon="content-cut"
-          label="Edit"
-          onPress={() => closeAndRun(() => navigation.navigate('Editor', { video }))}
-        />
+        <ActionRow icon="content-cut" label="Edit" onPress={openEditor} />
         {getExtension(video.fileName) !== 'mp4' && (
           <ActionRow icon="swap-horizontal" label="Convert to MP4" onPress={onConvert} />
         )}
-        <ActionRow
-          icon="share-variant-outline"
-          label="Share"
-          onPress={() => closeAndRun(() => shareVideo(video))}
-        />
+        <ActionRow icon="share-variant-outline" label="Share" onPress={openShareSheet} />
         {isInHistory && (
-          <ActionRow
-            icon="playlist-remove"
-            label="Remove from history"
-            onPress={() => closeAndRun(removeFromHistory)}
-          />
+          <ActionRow icon="playlist-remove" label="Remove from history" onPress={removeFromHistory} />
         )}
       </View>
     </>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 import { Touchable } from './Touchable';
 
 interface ActionRowProps {
@@ -34,16 +34,7 @@ export function ActionRow({
       style={styles.row}
     >
       <Icon name={icon} color={color} />
-      <View style={styles.labels}>
-        <Text variant="rowTitle" color={color}>
-          {label}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowLabels label={label} detail={detail} color={color} />
     </Touchable>
   );
 }
@@ -56,5 +47,4 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  labels: { flex: 1 },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { borderWidths, createShadow, radii, spacing } from '@/constants/theme';
-import { useModalRegistration } from '@/contexts/ModalCountContext';
 import { useColors } from '@/hooks/useColors';
+import { useModalRegistration } from '@/hooks/useModalRegistration';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactNode {
   const colors = useColors();
-  useModalRegistration(isOpen);
+  useModalRegistration(isOpen, onCancel);
   if (!isOpen) return null;
   return (
     <Portal>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { borderWidths, radii, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 import { Touchable } from './Touchable';
 
 interface OptionRowProps {
@@ -39,16 +39,7 @@ export function OptionRow({
         isSelected && { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
       ]}
     >
-      <View style={styles.labels}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {label}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="textMuted" numberOfLines={2}>
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowLabels label={label} detail={detail} numberOfLines={2} />
       {accessory ?? (isSelected && <Icon name="check-bold" size={20} color="primaryText" />)}
     </Touchable>
   );
@@ -66,5 +57,4 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radii.control,
   },
-  labels: { flex: 1 },
 });

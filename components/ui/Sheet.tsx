@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { durationsMs } from '@/constants/theme';
-import { useModalRegistration } from '@/contexts/ModalCountContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useModalRegistration } from '@/hooks/useModalRegistration';
 
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
@@ -20,18 +20,23 @@ export function Sheet(props: SheetProps): ReactNode {
   }
 
   useBackHandler(isOpen, onClose);
-  useModalRegistration(isOpen);
+  useModalRegistration(isOpen, onClose);
   useEffect(() => {
     if (phase !== 'closing') return;
     const timeout = setTimeout(() => setPhase('closed'), durationsMs.transition);
     return () => clearTimeout(timeout);
   }, [phase]);
 
+  function closeWithoutTransition(): void {
+    onClose();
+    setPhase('closed');
+  }
+
   if (phase === 'closed') return null;
   // Each opening mounts a new portal, which lies above every earlier one and shares no animation with them.
   return (
     <Portal key={openCount}>
-      <SheetPanel {...props} />
+      <SheetPanel {...props} onDraggedOut={closeWithoutTransition} />
     </Portal>
   );
 }

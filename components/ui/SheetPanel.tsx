@@ -33,7 +33,7 @@ export interface SheetProps {
 }
 
 /** One presentation of a `Sheet`: it slides in when it mounts and out when `isOpen` becomes false. */
-export function SheetPanel(props: SheetProps): ReactNode {
+export function SheetPanel(props: SheetProps & { onDraggedOut: () => void }): ReactNode {
   const { isOpen, onClose, title, headerStart, headerEnd, children, isDimmed = true } = props;
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -51,7 +51,7 @@ export function SheetPanel(props: SheetProps): ReactNode {
 
   /** The library reports the end of every closing animation, by which time the owner may have reopened the sheet. */
   function handleClosed(): void {
-    if (isPresentedRef.current) onClose();
+    if (isPresentedRef.current) props.onDraggedOut();
   }
 
   return (

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { borderWidths, durationsMs, radii, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -46,16 +46,7 @@ export function Switch({
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      {!isLabelHidden && (
-        <View style={styles.labels}>
-          <Text variant="rowTitle">{label}</Text>
-          {detail !== undefined && (
-            <Text variant="detail" color="textMuted">
-              {detail}
-            </Text>
-          )}
-        </View>
-      )}
+      {!isLabelHidden && <RowLabels label={label} detail={detail} />}
       <View
         style={[
           styles.track,
@@ -72,7 +63,6 @@ export function Switch({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
   track: {
     width: 50,
     height: 30,

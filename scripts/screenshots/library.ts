@@ -18,10 +18,12 @@ export const flows: ScreenshotFlow[] = [
   {
     name: 'gate',
     scenario: { permissionStatus: 'undetermined' },
-    async run({ page, capture }) {
+    async run({ page, capture, relaunch }) {
       await capture('gate', { screens: ['portrait', 'small', 'tablet'] });
       await pressControl(page, 'Not now');
       await capture('no-access');
+      await relaunch({ permissionStatus: 'denied', os: 'ios' });
+      await capture('access-denied');
     },
   },
   {
@@ -72,8 +74,12 @@ export const flows: ScreenshotFlow[] = [
       await capture('folders-long-names');
       await pressControl(page, 'All videos', 'tab');
       await capture('long-names');
+      await pressControl(page, /^More for The Lighthouse Keeper/);
+      await capture('actions-long-name');
       await relaunch({ permissionStatus: 'granted', scan: 'failing' });
       await capture('scan-failed-with-rows');
+      await relaunch({ permissionStatus: 'granted', scan: 'slow' });
+      await capture('scanning-with-rows', { screens: ['portrait'] });
       await relaunch({ permissionStatus: 'partial' });
       await pressControl(page, 'All videos', 'tab');
       await capture('partial-access');

@@ -15,6 +15,7 @@ test('acceptance 11: converting an MKV adds an MP4 to the album, keeps the origi
 
   await pressControl('Export');
   await runAndSettle(() => {}, FAKE_EXPORT_DURATION_MS);
+  await pressControl('Close');
   await pressControl('Projects');
 
   expect(services.mediaStore.state.videos[1]).toMatchObject({

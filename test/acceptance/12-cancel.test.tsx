@@ -10,6 +10,7 @@ test('acceptance 12: cancelling an export leaves no file and returns the project
   expect(screen.getByText('30%')).toBeOnTheScreen();
 
   await pressControl('Cancel');
+  await pressControl('Close');
   await pressControl('Back');
   await pressControl('Projects');
 

@@ -77,6 +77,19 @@ describe('permissions', () => {
   });
 });
 
+test('an editor that was opened over the gate returns to the library once access is granted', async () => {
+  const { services } = await renderApp({ permissionStatus: 'undetermined' });
+  services.mediaStore.state.externalVideos = [CANYON];
+  await runAndSettle(() => services.lifecycle.openFile(CANYON.uri));
+  await pressControl('Edit video');
+  services.mediaStore.state.permissionStatus = 'granted';
+  await runAndSettle(() => services.lifecycle.setForeground(true));
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('tab', { name: 'Folders' })).toBeOnTheScreen();
+});
+
 describe('scanning', () => {
   test('a first scan shows placeholders', async () => {
     const services = createFakeServices();
@@ -228,6 +241,14 @@ describe('sheets', () => {
 
     expect(screen.queryByText('Video info')).toBeNull();
     expect(screen.getByRole('tab', { name: 'Folders' })).toBeOnTheScreen();
+  });
+
+  test('a sheet closes when another app opens a file', async () => {
+    const services = await openInfo();
+
+    await runAndSettle(() => services.lifecycle.openFile(CANYON.uri));
+
+    expect(screen.queryByText('Video info')).toBeNull();
   });
 
   test('a sheet stays open while a partial selection is checked again', async () => {

@@ -118,8 +118,10 @@ describe('in the editor', () => {
     await dragUp('250 Hz', 35);
     expectValue('250 Hz', '+5 dB');
 
+    await pressControl('Close');
     await pressControl('Undo');
 
+    await pressControl('Equalizer, Off');
     expectValue('250 Hz', '0 dB');
   });
 
