@@ -46,6 +46,7 @@ export async function readMedia<Result>(
       // A failed prefetch is repeated, and reported, by the read that needs its bytes.
       handleUnhandledError: () => {},
     }),
+    yieldThread: () => yieldThread(source),
   });
   try {
     return await read(await createReader(input));
@@ -55,6 +56,14 @@ export async function readMedia<Result>(
   } finally {
     input.dispose();
   }
+}
+
+/**
+ * Returns the thread to the event loop. Buffered packets resolve as microtasks, and timers stop on a locked
+ * Android phone, so it takes a file read.
+ */
+export async function yieldThread(source: ByteSource): Promise<void> {
+  await source.readRange(0, 1);
 }
 
 async function createReader(input: Input): Promise<MediaReader> {

@@ -12,7 +12,7 @@ import { clamp } from '@/utils/math';
 
 import type { ByteSource, MediaInfo, TimeRange } from '../types';
 import { addAudioCopy } from './audioCopy';
-import { TIMESTAMP_TOLERANCE_MS, readMedia, type MediaReader } from './input';
+import { TIMESTAMP_TOLERANCE_MS, readMedia, yieldThread, type MediaReader } from './input';
 import { findFirstKeyPacket, findKeyPacket, isAfterLastFrame } from './keyframes';
 import type { CopyInterval, TrackCopy } from './trackCopy';
 import { addVideoCopy } from './videoCopy';
@@ -55,9 +55,7 @@ export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: 
       await copyPackets(copies, async (timestamp) => {
         const { startMs, endMs } = options.range;
         options.onProgress(clamp((reader.toPositionMs(timestamp) - startMs) / (endMs - startMs), 0, 1));
-        // Buffered packets resolve as microtasks, and timers stop on a locked Android phone. A file read is
-        // what returns the thread to the event loop.
-        await source.readRange(0, 1);
+        await yieldThread(source);
         throwIfCancelled(options.signal);
       });
     } catch (error) {
@@ -107,7 +105,7 @@ async function getCopyInterval(
 /** Always feeds the track that is furthest behind, because the muxer buffers the others until it catches up. */
 async function copyPackets(
   copies: TrackCopy[],
-  yieldThread: (timestamp: number) => Promise<void>,
+  onYieldDue: (timestamp: number) => Promise<void>,
 ): Promise<void> {
   let openCopies = copies;
   let nextYieldMs = 0;
@@ -123,7 +121,7 @@ async function copyPackets(
     copy.copiedTimestamp = packet.timestamp;
     copy.nextPacket = await copy.sink.getNextPacket(packet);
     if (performance.now() >= nextYieldMs) {
-      await yieldThread(packet.timestamp);
+      await onYieldDue(packet.timestamp);
       nextYieldMs = performance.now() + YIELD_INTERVAL_MS;
     }
   }
