@@ -17,7 +17,7 @@ export interface CacheEntry {
   /** Identifies the content, and is safe in a file name. */
   key: string;
   expectedBytes: number;
-  writeFile(uri: string, signal: AbortSignal, onProgress: ProgressListener): Promise<void>;
+  writeFile(uri: string, signal: AbortSignal, onProgress: ProgressListener): Promise<unknown>;
 }
 
 export interface PlaybackCache {

@@ -1,3 +1,4 @@
+import type { FrameSpan } from '@/lib/media/remux/frameTimes';
 import { remuxToMp4, type RemuxOptions } from '@/lib/media/remux/remuxToMp4';
 import type { ByteSource } from '@/lib/media/types';
 
@@ -9,10 +10,10 @@ export async function remuxFile(
   source: ByteSource,
   outputUri: string,
   options: RemuxOptions,
-): Promise<void> {
+): Promise<FrameSpan> {
   const writer = await fileSystem.createWriter(outputUri);
   try {
-    await remuxToMp4(source, (bytes, offsetBytes) => writer.write(bytes, offsetBytes), options);
+    return await remuxToMp4(source, (bytes, offsetBytes) => writer.write(bytes, offsetBytes), options);
   } finally {
     await writer.close();
   }

@@ -12,6 +12,7 @@ import { clamp } from '@/utils/math';
 
 import type { ByteSource, MediaInfo, TimeRange } from '../types';
 import { addAudioCopy } from './audioCopy';
+import type { FrameSpan } from './frameTimes';
 import { TIMESTAMP_TOLERANCE_MS, readMedia, yieldThread, type MediaReader } from './input';
 import { findFirstKeyPacket, findKeyPacket, isAfterLastFrame } from './keyframes';
 import type { CopyInterval, TrackCopy } from './trackCopy';
@@ -40,12 +41,17 @@ export interface RemuxOptions {
 type WriteBytes = (bytes: Uint8Array, offsetBytes: number) => Promise<void>;
 
 /** Copies packets into an MP4 without decoding them. The capture date is the only tag that is kept. */
-export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: RemuxOptions): Promise<void> {
+export function remuxToMp4(
+  source: ByteSource,
+  writeBytes: WriteBytes,
+  options: RemuxOptions,
+): Promise<FrameSpan> {
   return readMedia(source, 'sequential', async (reader) => {
     const output = createOutput(writeBytes, options);
     const firstPacket = await findStartPacket(reader, options.range);
     const interval = await getCopyInterval(reader, firstPacket, options.range);
-    const copies = [await addVideoCopy(output, reader, options.mediaInfo.rotation, firstPacket, interval)];
+    const videoCopy = await addVideoCopy(output, reader, options.mediaInfo.rotation, firstPacket, interval);
+    const copies: TrackCopy[] = [videoCopy];
     for (const trackIndex of options.audioTrackIndices) {
       copies.push(await addAudioCopy(output, reader, options.mediaInfo.audioTracks, trackIndex, interval));
     }
@@ -64,6 +70,7 @@ export function remuxToMp4(source: ByteSource, writeBytes: WriteBytes, options: 
       throw error;
     }
     await output.finalize();
+    return videoCopy.getFrameSpan();
   });
 }
 

@@ -1,12 +1,20 @@
 import { EncodedPacket, EncodedVideoPacketSource, type Output } from 'mediabunny';
 
-import { ExportError } from '@/lib/errors';
+import { ExportError, MediaError } from '@/lib/errors';
 
 import type { Rotation } from '../types';
+import type { FrameSpan } from './frameTimes';
 import type { MediaReader } from './input';
 import type { CopyInterval, TrackCopy } from './trackCopy';
 
 const MAX_TIMESCALE_HZ = 90_000;
+/** No frame starts with this many zero bytes. An unfinished download that was allocated in full does. */
+const ZERO_PREFIX_BYTES = 8;
+
+interface VideoCopy extends TrackCopy {
+  /** The output times of the frames written so far. */
+  getFrameSpan(): FrameSpan;
+}
 
 export async function addVideoCopy(
   output: Output,
@@ -14,7 +22,7 @@ export async function addVideoCopy(
   rotation: Rotation,
   firstPacket: EncodedPacket,
   { originTimestamp, endTimestamp }: CopyInterval,
-): Promise<TrackCopy> {
+): Promise<VideoCopy> {
   const codec = await videoTrack.getCodec();
   const decoderConfig = await videoTrack.getDecoderConfig();
   if (!codec || !decoderConfig || !output.format.getSupportedVideoCodecs().includes(codec)) {
@@ -33,6 +41,8 @@ export async function addVideoCopy(
   });
 
   const metadata = { decoderConfig };
+  const toOutputMs = (timestamp: number): number => (timestamp - originTimestamp) * 1000;
+  let lastFrame = { timestamp: firstPacket.timestamp, duration: firstPacket.duration };
   return {
     sink: videoSink,
     nextPacket: firstPacket,
@@ -41,8 +51,20 @@ export async function addVideoCopy(
     write({ data, type, timestamp, duration }) {
       // In an open GOP, frames shown before the first keyframe refer to frames that are not copied.
       if (timestamp < firstPacket.timestamp) return undefined;
+      if (data.length >= ZERO_PREFIX_BYTES && !data.subarray(0, ZERO_PREFIX_BYTES).some(Boolean)) {
+        throw new MediaError(
+          'corrupt_container',
+          `The video packet at timestamp=${timestamp} is zero-filled`,
+        );
+      }
+      if (timestamp > lastFrame.timestamp) lastFrame = { timestamp, duration };
       return packetSource.add(new EncodedPacket(data, type, timestamp - originTimestamp, duration), metadata);
     },
     close: () => packetSource.close(),
+    getFrameSpan: () => ({
+      firstFrameEndMs: toOutputMs(firstPacket.timestamp + firstPacket.duration),
+      lastFrameStartMs: toOutputMs(lastFrame.timestamp),
+      lastFrameEndMs: toOutputMs(lastFrame.timestamp + lastFrame.duration),
+    }),
   };
 }

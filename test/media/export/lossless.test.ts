@@ -1,6 +1,8 @@
 import { snapToKeyframes } from '@/lib/export/lossless';
+import { readMedia } from '@/lib/media/remux/input';
+import { remuxToMp4 } from '@/lib/media/remux/remuxToMp4';
 
-import { createTestExporter, exportFile, openFile } from '../support/exportFile';
+import { createTestExporter, exportFile, openFile, probeFile } from '../support/exportFile';
 import {
   getDurationMs,
   inspectFile,
@@ -12,6 +14,7 @@ import {
 } from '../support/measureVideo';
 import {
   BEEP_INPUT_ARGS,
+  FAST_H264_ARGS,
   createFixture,
   createIndexedVideo,
   getToneInputArgs,
@@ -31,6 +34,25 @@ describe.each(sources)('a lossless export of %s', (_, sourcePath) => {
     const { outputPath } = await exportFile(sourcePath, { isLossless: true });
 
     expect(readChecksums(outputPath, 'v:0')).toEqual(readChecksums(mp4Path, 'v:0'));
+  });
+
+  test('reports the output times of its first and last frames', async () => {
+    const mediaInfo = await probeFile(sourcePath);
+    const source = await openFile(sourcePath);
+    const frameSpan = await remuxToMp4(source, async () => {}, {
+      mediaInfo,
+      range: await snapToKeyframes(source, { startMs: 700, endMs: 3_400 }),
+      audioTrackIndices: [],
+      isFragmented: false,
+      signal: new AbortController().signal,
+      onProgress: () => {},
+    });
+
+    expect(frameSpan).toEqual({
+      firstFrameEndMs: expect.closeTo(40),
+      lastFrameStartMs: expect.closeTo(1_960),
+      lastFrameEndMs: expect.closeTo(2_000),
+    });
   });
 
   describe('with a trim', () => {
@@ -130,6 +152,16 @@ test('finishes while timers are frozen', async () => {
   const { plan } = await exportFile(mkvPath, { isLossless: true }).finally(() => jest.useRealTimers());
 
   expect(plan.exportMode).toBe('copy');
+});
+
+test('returns to the event loop after every 128 Matroska cue points', async () => {
+  const inputArgs = ['-f', 'lavfi', '-i', 'color=s=64x64:r=25:d=12'];
+  const source = await openFile(createFixture('cues.mkv', [...inputArgs, ...FAST_H264_ARGS, '-g', '1']));
+  const readRange = jest.fn(source.readRange);
+
+  await readMedia({ ...source, readRange }, 'random', async () => {});
+
+  expect(readRange.mock.calls.filter(([, lengthBytes]) => lengthBytes === 1)).toHaveLength(2);
 });
 
 describe('snapToKeyframes, with a keyframe each second', () => {
