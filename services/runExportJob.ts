@@ -5,9 +5,11 @@ import { throwIfCancelled } from '@/lib/export/cancellation';
 import { createCopyPlan, createExportPlan, createTranscodePlan } from '@/lib/export/createExportPlan';
 import { getRetryBitrateBps } from '@/lib/export/encoding';
 import { snapToKeyframes } from '@/lib/export/lossless';
+import { includeStillFrames } from '@/lib/export/stillFrames';
 import { getRequiredBytes } from '@/lib/export/storage';
 import type { ExportPlan, TranscodePlan } from '@/lib/export/types';
 import { verifyOutput } from '@/lib/export/verification';
+import type { FrameSpan } from '@/lib/media/remux/frameTimes';
 import type { ByteSource, MediaInfo, PlayableSource, TrackReference } from '@/lib/media/types';
 
 import type { AudioDecoder } from './audioDecoder';
@@ -44,13 +46,13 @@ export async function runExportJob(dependencies: ExportDependencies, job: Export
   const { fileSystem } = dependencies;
   const initialPlan = createExportPlan(job.recipe, job.mediaInfo);
   const source = await openByteSource(fileSystem, job.sourceUri);
-  const plan =
+  const { plan, writtenFrameSpan } =
     initialPlan.exportMode === 'copy'
       ? await copySource(fileSystem, job, source)
-      : await transcodeSource(dependencies, job, initialPlan);
+      : { plan: await transcodeSource(dependencies, job, source, initialPlan) };
 
   const output = await openByteSource(fileSystem, job.outputUri);
-  await verifyOutput({ output, plan, source, sourceInfo: job.mediaInfo });
+  await verifyOutput({ output, plan, source, sourceInfo: job.mediaInfo, writtenFrameSpan });
   return { uri: job.outputUri, sizeBytes: output.sizeBytes, plan };
 }
 
@@ -58,12 +60,12 @@ async function copySource(
   fileSystem: FileSystemService,
   job: ExportJob,
   source: ByteSource,
-): Promise<ExportPlan> {
+): Promise<{ plan: ExportPlan; writtenFrameSpan: FrameSpan }> {
   const { recipe, mediaInfo, signal } = job;
   const range = await snapToKeyframes(source, { startMs: recipe.trimStartMs, endMs: recipe.trimEndMs });
   const plan = createCopyPlan({ ...recipe, trimStartMs: range.startMs, trimEndMs: range.endMs }, mediaInfo);
   await checkStorage(fileSystem, plan);
-  await remuxFile(fileSystem, source, job.outputUri, {
+  const writtenFrameSpan = await remuxFile(fileSystem, source, job.outputUri, {
     mediaInfo,
     range,
     audioTrackIndices: plan.audioTrack ? [plan.audioTrack.index] : [],
@@ -71,12 +73,13 @@ async function copySource(
     signal,
     onProgress: createProgressStages(job.onProgress).addStage(WRITE_SHARE),
   });
-  return plan;
+  return { plan, writtenFrameSpan };
 }
 
 async function transcodeSource(
   dependencies: ExportDependencies,
   job: ExportJob,
+  source: ByteSource,
   initialPlan: TranscodePlan,
 ): Promise<ExportPlan> {
   const { fileSystem, transcoder, audioDecoder, playableSources } = dependencies;
@@ -104,7 +107,11 @@ async function transcodeSource(
       : 1;
 
   let plan = createTranscodePlan(recipe, mediaInfo, normalizeGain);
-  plan = { ...plan, audio: plan.audio && track && { ...plan.audio, track } };
+  plan = {
+    ...plan,
+    segments: await includeStillFrames(source, mediaInfo, plan.segments),
+    audio: plan.audio && track && { ...plan.audio, track },
+  };
   const maxSizeBytes = recipe.targetSizeBytes ?? Infinity;
   for (let attemptCount = 1; ; attemptCount += 1) {
     throwIfCancelled(signal);

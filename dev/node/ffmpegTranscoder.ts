@@ -99,7 +99,7 @@ async function createVideoInput(
   // A file, because the filters grow with the number of cuts and an argument's length is limited.
   await writeFile(path.join(directory, FILTER_FILE_NAME), createVideoFilters(plan, source).join(','));
   await writeFile(path.join(directory, LOOKUP_TABLE_FILE_NAME), createLookupTable(plan.colorMatrix));
-  const seekSeconds = plan.segments[0].startMs / 1000 - source.startSeconds;
+  const seekSeconds = plan.segments[0].frameStartMs / 1000 - source.startSeconds;
   const seekArgs =
     source.isIndexed && seekSeconds > 0 ? ['-noaccurate_seek', '-ss', seekSeconds.toFixed(3)] : [];
   return {

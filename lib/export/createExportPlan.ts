@@ -69,7 +69,7 @@ export function createTranscodePlan(
     captureTimeMs: mediaInfo.captureTimeMs,
     estimatedBytes: encoding.estimatedBytes,
     temporaryBytes: recipe.reverse ? Math.ceil(reverseBytes) : 0,
-    segments: getKeptSegments(recipe),
+    segments: getKeptSegments(recipe).map((segment) => ({ ...segment, frameStartMs: segment.startMs })),
     speed: recipe.speed,
     reverse: recipe.reverse,
     frameRate: MAX_FRAME_RATE,

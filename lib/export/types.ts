@@ -37,6 +37,14 @@ export interface AudioPlan {
   softClipCurve: number[];
 }
 
+export interface PlanSegment extends TimeRange {
+  /**
+   * Frames whose presentation time is from here to `endMs` are kept. It equals `startMs`, or is the earlier time of
+   * a still frame that is on display at `startMs`. That frame is then output at the start of the segment.
+   */
+  frameStartMs: number;
+}
+
 interface PlanBase {
   outputDurationMs: number;
   outputWidth: number;
@@ -50,8 +58,8 @@ interface PlanBase {
 
 export interface TranscodePlan extends PlanBase {
   exportMode: 'transcode';
-  /** Ascending source ranges. A frame is kept when its presentation time is inside one of them. */
-  segments: TimeRange[];
+  /** Ascending source ranges. */
+  segments: PlanSegment[];
   speed: number;
   /** Reverses the concatenated segments as a whole. */
   reverse: boolean;

@@ -1,8 +1,9 @@
 import { ExportError, MediaError } from '@/lib/errors';
+import { hasTrailingCues } from '@/lib/media/matroska/segment';
 import { probeMedia } from '@/lib/media/probe';
 import { REMUXABLE_CONTAINERS } from '@/lib/media/remux/formats';
 import { measureStillDurationMs, readFrameSpan, type FrameSpan } from '@/lib/media/remux/frameTimes';
-import type { ByteSource, MediaInfo } from '@/lib/media/types';
+import type { ByteSource, MediaInfo, TimeRange } from '@/lib/media/types';
 
 import type { ExportPlan, TranscodePlan } from './types';
 
@@ -10,18 +11,28 @@ import type { ExportPlan, TranscodePlan } from './types';
 const BASE_TOLERANCE_MS = 400;
 const DEFAULT_FRAME_RATE = 24;
 
-type PlanTiming = Pick<TranscodePlan, 'segments' | 'speed' | 'reverse'>;
+interface PlanTiming extends Pick<TranscodePlan, 'speed' | 'reverse'> {
+  segments: TimeRange[];
+}
 
 interface VerificationInput {
   output: ByteSource;
   plan: ExportPlan;
   source: ByteSource;
   sourceInfo: MediaInfo;
+  /** Known after a copy. Reading it back expands the whole sample table, which takes a second for a film. */
+  writtenFrameSpan?: FrameSpan;
 }
 
 /** Rejects with `verification_failure` unless the output has the plan's tracks and duration. */
-export async function verifyOutput({ output, plan, source, sourceInfo }: VerificationInput): Promise<void> {
-  const { outputInfo, frameSpan } = await readOutput(output);
+export async function verifyOutput({
+  output,
+  plan,
+  source,
+  sourceInfo,
+  writtenFrameSpan,
+}: VerificationInput): Promise<void> {
+  const { outputInfo, frameSpan } = await readOutput(output, writtenFrameSpan);
   const audioTrackCount = (plan.exportMode === 'copy' ? plan.audioTrack : plan.audio) ? 1 : 0;
   if (outputInfo.videoCodec !== 'h264' || !frameSpan) {
     throw createError(
@@ -54,10 +65,14 @@ export async function verifyOutput({ output, plan, source, sourceInfo }: Verific
 
 async function readOutput(
   output: ByteSource,
+  writtenFrameSpan: FrameSpan | undefined,
 ): Promise<{ outputInfo: MediaInfo; frameSpan: FrameSpan | null }> {
   try {
     const outputInfo = await probeMedia(output);
-    return { outputInfo, frameSpan: outputInfo.videoCodec ? await readFrameSpan(output) : null };
+    return {
+      outputInfo,
+      frameSpan: outputInfo.videoCodec ? (writtenFrameSpan ?? (await readFrameSpan(output))) : null,
+    };
   } catch (error) {
     throw error instanceof MediaError ? createError(`an unreadable container: ${error.message}`) : error;
   }
@@ -70,12 +85,15 @@ function getTiming(plan: ExportPlan): PlanTiming {
 /** The output time at the end of the kept range for which the source itself has no new frame. */
 async function measureFinalStillMs(
   source: ByteSource,
-  sourceInfo: MediaInfo,
-  timing: PlanTiming,
+  { container, videoEndMs = Infinity }: MediaInfo,
+  { segments, speed }: PlanTiming,
 ): Promise<number> {
-  if (!REMUXABLE_CONTAINERS.includes(sourceInfo.container)) return 0;
-  const { endMs } = timing.segments[timing.segments.length - 1];
-  return (await measureStillDurationMs(source, endMs)) / timing.speed;
+  const { endMs } = segments[segments.length - 1];
+  if (endMs > videoEndMs) return (endMs - videoEndMs) / speed;
+  if (!REMUXABLE_CONTAINERS.includes(container)) return 0;
+  // Matroska's duration includes a subtitle that ends after the picture and the sound.
+  const isSourceComplete = (container === 'mkv' || container === 'webm') && (await hasTrailingCues(source));
+  return (await measureStillDurationMs(source, endMs, isSourceComplete)) / speed;
 }
 
 function createError(finding: string): ExportError {

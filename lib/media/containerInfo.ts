@@ -1,4 +1,4 @@
-import { normalizeLanguage } from './language';
+import { getLanguageVariant, normalizeLanguage } from './language';
 import type {
   AudioTrackInfo,
   Container,
@@ -39,6 +39,7 @@ export type AudioFormat = Pick<AudioTrackInfo, 'codec' | 'channels' | 'sampleRat
 export interface ContainerInfo {
   container: Container;
   durationMs: number;
+  videoEndMs?: number;
   captureTimeMs?: number;
   video?: VideoDescription;
   audioTracks: AudioDescription[];
@@ -72,7 +73,7 @@ function getHdrFormat({ isDolbyVision, transferCharacteristics = 0 }: VideoDescr
 
 function createTrackInfo(track: TrackDescription<TrackInfo>, index: number): TrackInfo {
   const language = normalizeLanguage(track.language);
-  const name = track.name?.replace(/\s+/g, ' ').trim();
+  const name = track.name?.replace(/\s+/g, ' ').trim() || getLanguageVariant(track.language);
   return {
     index,
     trackId: track.trackId,
@@ -84,12 +85,13 @@ function createTrackInfo(track: TrackDescription<TrackInfo>, index: number): Tra
 }
 
 export function createMediaInfo(info: ContainerInfo, sizeBytes: number): MediaInfo {
-  const { video, captureTimeMs = 0 } = info;
+  const { video, videoEndMs, captureTimeMs = 0 } = info;
   const durationMs = Math.round(toFinite(info.durationMs));
   return {
     container: info.container,
     sizeBytes,
     durationMs,
+    ...(videoEndMs !== undefined && { videoEndMs: Math.round(toFinite(videoEndMs)) }),
     bitrateBps: durationMs > 0 ? Math.round((sizeBytes * 8000) / durationMs) : 0,
     videoCodec: video?.codec ?? null,
     ...(video ? getDisplayedSize(video) : { width: 0, height: 0 }),

@@ -13,10 +13,25 @@ const CURRENT_CODES = new Map([
   ['in', 'id'],
 ]);
 
+/** Languages of ISO 639-3 that films use and the ISO 639-2 table lacks. */
+const ADDITIONAL_LANGUAGES: Language[] = [
+  { code: 'cmn', name: 'Mandarin' },
+  { code: 'yue', name: 'Cantonese' },
+];
+/** The scripts and regions by which releases distinguish two tracks of one language. */
+const VARIANT_NAMES = new Map([
+  ['hans', 'Simplified'],
+  ['hant', 'Traditional'],
+  ['latn', 'Latin'],
+  ['cyrl', 'Cyrillic'],
+  ['419', 'Latin America'],
+]);
+const REGION_PATTERN = /^[a-z]{2}$/;
+
 let languagesByKey: Map<string, Language> | undefined;
 
 function createLanguageIndex(): Map<string, Language> {
-  const index = new Map<string, Language>();
+  const index = new Map(ADDITIONAL_LANGUAGES.map((language) => [language.code, language]));
   for (const { name: fullName, iso6391, iso6392B, iso6392T } of isoLanguages) {
     // The standard lists synonyms and qualifiers: "Spanish; Castilian", "Greek, Modern (1453-)".
     const language = { code: iso6391 ?? iso6392B, name: fullName.split(/[;,(]/)[0].trim() };
@@ -38,6 +53,12 @@ export function normalizeLanguage(tag = ''): string | undefined {
   const code = tag.trim().toLowerCase();
   const isUnlistedCode = /^[a-z]{2,3}$/.test(code) && !UNTAGGED_CODES.includes(code);
   return findLanguage(code)?.code ?? (isUnlistedCode ? code : undefined);
+}
+
+/** `Traditional` for `zh-Hant` and `BR` for `pt-BR`. Undefined for a tag with no script or region. */
+export function getLanguageVariant(tag = ''): string | undefined {
+  const [, subtag = ''] = tag.toLowerCase().split('-');
+  return VARIANT_NAMES.get(subtag) ?? (REGION_PATTERN.test(subtag) ? subtag.toUpperCase() : undefined);
 }
 
 export function getLanguageName(code: string): string {

@@ -11,6 +11,9 @@ const TAG_HEADER_BYTES = 11;
 const TAG_TRAILER_BYTES = 4;
 const TAG_PREFIX_BYTES = 2048;
 const MAX_TAG_COUNT = 120;
+/** About ten seconds of sound. */
+const MAX_TAIL_TAG_COUNT = 500;
+const MAX_TAG_DURATION_MS = 500;
 const VIDEO_CODECS: Partial<Record<number, VideoCodec>> = {
   2: 'sorenson',
   4: 'vp6',
@@ -31,6 +34,7 @@ interface Tag {
   type: number;
   timeMs: number;
   prefix: Uint8Array;
+  startOffset: number;
   endOffset: number;
 }
 
@@ -41,7 +45,7 @@ async function readTag(source: ByteSource, offset: number): Promise<Tag | undefi
   const sizeBytes = TAG_HEADER_BYTES + reader.readUint(3);
   const timeMs = reader.readUint(3) + reader.readUint(1) * 2 ** 24;
   const prefix = reader.bytes.subarray(TAG_HEADER_BYTES, sizeBytes);
-  return { type, timeMs, prefix, endOffset: offset + sizeBytes + TAG_TRAILER_BYTES };
+  return { type, timeMs, prefix, startOffset: offset, endOffset: offset + sizeBytes + TAG_TRAILER_BYTES };
 }
 
 async function readFirstTags(source: ByteSource): Promise<Tag[]> {
@@ -53,11 +57,25 @@ async function readFirstTags(source: ByteSource): Promise<Tag[]> {
 }
 
 /** Each tag is followed by its size, which leads back from the end of a complete file. */
-async function readLastTimeMs(source: ByteSource): Promise<number> {
-  const trailerOffset = source.sizeBytes - TAG_TRAILER_BYTES;
+async function readPreviousTag(source: ByteSource, endOffset: number): Promise<Tag | undefined> {
+  const trailerOffset = endOffset - TAG_TRAILER_BYTES;
   const tagOffset = trailerOffset - new ByteReader(await source.readRange(trailerOffset, 4)).readUint(4);
-  const tag = tagOffset > 0 ? await readTag(source, tagOffset) : undefined;
-  return tag?.endOffset === source.sizeBytes ? tag.timeMs : 0;
+  const tag = tagOffset >= TAG_TRAILER_BYTES ? await readTag(source, tagOffset) : undefined;
+  return tag?.endOffset === endOffset ? tag : undefined;
+}
+
+/** Undefined for a truncated file, whose last tag is unreadable or long before `durationMs`. */
+async function readVideoEndMs(source: ByteSource, durationMs: number): Promise<number | undefined> {
+  let tag = await readPreviousTag(source, source.sizeBytes);
+  let isComplete = false;
+  for (let count = 0; tag && count < MAX_TAIL_TAG_COUNT; count += 1) {
+    isComplete ||= tag.timeMs >= durationMs - MAX_TAG_DURATION_MS;
+    if (isComplete && tag.type === TAG_TYPES.video) return tag.timeMs;
+    // The last tag can be the end marker of H.264, which has the time of the last frame.
+    if (!isComplete && count > 0) break;
+    tag = await readPreviousTag(source, tag.startOffset);
+  }
+  return undefined;
 }
 
 /** Finds a number of `onMetaData` by its AMF encoding: the name's length, the name, the type 0 and a double. */
@@ -104,9 +122,13 @@ export async function probeFlv(source: ByteSource): Promise<ContainerInfo> {
   const metadata = tags.find((tag) => tag.type === TAG_TYPES.script)?.prefix;
   const videoTags = tags.filter((tag) => tag.type === TAG_TYPES.video);
   const audioTag = tags.find((tag) => tag.type === TAG_TYPES.audio);
+  const durationMs =
+    findMetadataNumber(metadata, 'duration') * 1000 ||
+    ((await readPreviousTag(source, source.sizeBytes))?.timeMs ?? 0);
   return {
     container: 'flv',
-    durationMs: findMetadataNumber(metadata, 'duration') * 1000 || (await readLastTimeMs(source)),
+    durationMs,
+    videoEndMs: await readVideoEndMs(source, durationMs),
     video: videoTags.length > 0 ? describeVideo(videoTags, metadata) : undefined,
     audioTracks: audioTag ? [{ trackId: TAG_TYPES.audio, ...describeAudio(audioTag) }] : [],
     subtitleTracks: [],

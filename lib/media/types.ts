@@ -56,6 +56,7 @@ export interface TrackReference {
 export interface TrackInfo extends TrackReference {
   /** ISO 639-1 code where one exists, otherwise the container's code. Absent for untagged tracks. */
   language?: string;
+  /** For an unnamed track, the script or region of its language tag. */
   name?: string;
   isDefault: boolean;
   isForced: boolean;
@@ -75,6 +76,8 @@ export interface MediaInfo {
   container: Container;
   sizeBytes: number;
   durationMs: number;
+  /** Where the picture ends, which the sound can outlast. Only FLV and MPEG streams have it. */
+  videoEndMs?: number;
   bitrateBps: number;
   /** Null for a file with no video track, whose `width`, `height` and `frameRate` are 0. */
   videoCodec: VideoCodec | null;

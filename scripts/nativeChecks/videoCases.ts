@@ -48,11 +48,16 @@ function createRetimingCase(
   speed: number,
   timesMs: number[],
   expectedMs: number[],
+  frameStartMs = 100,
 ): ProcessingCase {
   return {
     title,
     operation: 'retime',
-    inputs: [[100_000, 200_000, 1_000_000, speed, 60], timesMs.map((timeMs) => timeMs * 1_000)],
+    inputs: [
+      [frameStartMs * 1_000, 100_000, 200_000, 1_000_000],
+      [speed, 60],
+      timesMs.map((timeMs) => timeMs * 1_000),
+    ],
     expected: expectedMs.map((timeMs) => (timeMs === DROPPED ? DROPPED : timeMs * 1_000)),
     tolerance: 1,
   };
@@ -71,6 +76,7 @@ export function createVideoCases(): ProcessingCase[] {
       [DROPPED, 1000, 1050, 1099, DROPPED],
     ),
     createRetimingCase('the first frame moves to the start', 1, [120, 160], [1000, 1060]),
+    createRetimingCase('a still frame opens the segment', 1, [10, 20, 160], [DROPPED, 1000, 1060], 20),
     createRetimingCase('speed scales from the start of the segment', 0.25, [110, 150], [1000, 1200]),
     createRetimingCase(
       '60 fps with rounded times loses no frame',

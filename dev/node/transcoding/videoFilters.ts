@@ -13,6 +13,8 @@ const TIMESTAMP_JITTER_SECONDS = 0.0015;
 const ACCURATE_SCALING = 'flags=bicubic+accurate_rnd+full_chroma_int';
 /** 203 cd/m² is the reference white of BT.2408. The Möbius curve leaves the mid-tones below it unchanged. */
 const TONE_MAPPING_FILTERS = [
+  // Some files tag only the transfer, and zscale fails without the rest.
+  'setparams=colorspace=bt2020nc:color_primaries=bt2020',
   'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
@@ -54,11 +56,14 @@ function isBt709Output({ isHdr }: TranscodePlan, { colorSpace }: SourceFile): bo
 }
 
 function createTimingFilters({ segments, speed, frameRate }: TranscodePlan, source: SourceFile): string[] {
-  const ranges = segments.map(({ startMs, endMs }) => ({
-    start: source.originSeconds + startMs / 1000 - BOUNDARY_EPSILON_SECONDS,
-    end: source.originSeconds + endMs / 1000 - BOUNDARY_EPSILON_SECONDS,
+  const toTimestamp = (positionMs: number): number =>
+    source.originSeconds + positionMs / 1000 - BOUNDARY_EPSILON_SECONDS;
+  const ranges = segments.map(({ frameStartMs, startMs, endMs }) => ({
+    frameStart: toTimestamp(frameStartMs),
+    start: toTimestamp(startMs),
+    end: toTimestamp(endMs),
   }));
-  const isKept = formatSum(ranges.map(({ start, end }) => `gte(t,${start})*lt(t,${end})`));
+  const isKept = formatSum(ranges.map(({ frameStart, end }) => `gte(t,${frameStart})*lt(t,${end})`));
   const isDue = `not(lt(t-prev_selected_t,${speed * (1 / frameRate - TIMESTAMP_JITTER_SECONDS)}))`;
   const keptSeconds = formatSum(ranges.map(({ start, end }) => `clip(T-(${start}),0,${end - start})`));
   return [

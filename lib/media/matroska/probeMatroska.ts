@@ -1,7 +1,7 @@
 import type { ContainerInfo } from '../containerInfo';
 import { measureFrameRate } from '../frameRate';
 import type { ByteSource } from '../types';
-import { findClusterOffset, scanBlocks } from './clusters';
+import { findClusterOffset, readCluster, scanBlocks } from './clusters';
 import type { MasterElement } from './ebml';
 import { ID } from './elementIds';
 import { listTracks, readSegment, type Segment } from './segment';
@@ -13,6 +13,7 @@ const CONFIRMATION_FRAME_COUNT = 24;
 const MEASUREMENT_FRAME_COUNT = 96;
 const MAX_PLAUSIBLE_FRAME_RATE = 240;
 const MAX_SCANNED_BLOCK_COUNT = 4000;
+const MAX_NEGLIGIBLE_START_MS = 400;
 
 async function readFrameRate(source: ByteSource, segment: Segment, track: MasterElement): Promise<number> {
   const declaredRate = 1e9 / (track.getUint(ID.DefaultDuration) || Infinity);
@@ -29,7 +30,6 @@ async function readFrameRate(source: ByteSource, segment: Segment, track: Master
   return measureFrameRate(timestampsMs, isPlausible ? declaredRate : 0);
 }
 
-/** Recordings that were streamed or interrupted declare no duration. */
 async function readLastTimeMs(source: ByteSource, segment: Segment): Promise<number> {
   let lastTicks = 0;
   await scanBlocks(source, await findClusterOffset(source, segment.firstClusterOffset, Infinity), (block) => {
@@ -39,16 +39,22 @@ async function readLastTimeMs(source: ByteSource, segment: Segment): Promise<num
   return lastTicks * segment.tickMs;
 }
 
+async function readDurationMs(source: ByteSource, segment: Segment, frameRate = 0): Promise<number> {
+  const declaredMs = (segment.info.getFloat(ID.Duration) ?? 0) * segment.tickMs;
+  const startMs = ((await readCluster(source, segment.firstClusterOffset))?.timeTicks ?? 0) * segment.tickMs;
+  // Streamed or interrupted recordings declare none. mkvmerge counts from the first block, and players from 0.
+  if (declaredMs && startMs <= MAX_NEGLIGIBLE_START_MS) return declaredMs;
+  return Math.max(declaredMs, (await readLastTimeMs(source, segment)) + (frameRate ? 1000 / frameRate : 0));
+}
+
 export async function probeMatroska(source: ByteSource): Promise<ContainerInfo> {
   const segment = await readSegment(source);
   const videoTrack = listTracks(segment, 'video').at(0);
   const frameRate = videoTrack && (await readFrameRate(source, segment, videoTrack));
-  const declaredDurationMs = (segment.info.getFloat(ID.Duration) ?? 0) * segment.tickMs;
   const dateNs = segment.info.getInt(ID.DateUTC);
   return {
     container: segment.docType === 'webm' ? 'webm' : 'mkv',
-    durationMs:
-      declaredDurationMs || (await readLastTimeMs(source, segment)) + (frameRate ? 1000 / frameRate : 0),
+    durationMs: await readDurationMs(source, segment, frameRate),
     captureTimeMs: dateNs && MATROSKA_EPOCH_MS + dateNs / 1e6,
     video: videoTrack && { ...describeVideoTrack(videoTrack), frameRate },
     audioTracks: listTracks(segment, 'audio').map(describeAudioTrack),

@@ -78,6 +78,12 @@ export async function readSegment(source: ByteSource): Promise<Segment> {
   };
 }
 
+/** The index follows the last cluster, so a download that is cut off or still zero-filled lacks it. */
+export async function hasTrailingCues(source: ByteSource): Promise<boolean> {
+  const { cuesOffset = 0, firstClusterOffset } = await readSegment(source);
+  return cuesOffset > firstClusterOffset && (await readElement(source, cuesOffset))?.id === ID.Cues;
+}
+
 export function listTracks(segment: Segment, kind: keyof typeof TRACK_TYPES): MasterElement[] {
   return segment.tracks.filter((track) => track.getUint(ID.TrackType) === TRACK_TYPES[kind]);
 }

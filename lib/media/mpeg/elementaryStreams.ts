@@ -78,7 +78,7 @@ function describeVideo(excerpt: Excerpt): VideoDescription | undefined {
 }
 
 /** The streams declare no duration, so it is the span from the first timestamp to the end of the last packet. */
-function measureDurationMs(head: Excerpt, tail: Excerpt): number {
+function measureTiming(head: Excerpt, tail: Excerpt): Pick<ContainerInfo, 'durationMs' | 'videoEndMs'> {
   const trackIds = head.declarations
     .filter(({ type }) => type.kind !== 'subtitle')
     .map(({ trackId }) => trackId);
@@ -94,6 +94,7 @@ function measureDurationMs(head: Excerpt, tail: Excerpt): number {
 
   let startMs = 0;
   let endMs = 0;
+  let videoEndMs: number | undefined;
   for (const trackId of trackIds) {
     startMs = Math.min(startMs, listElapsedMs(head, trackId).at(0) ?? 0);
     const [lastMs = 0, previousMs = lastMs, earlierMs = -Infinity] = listElapsedMs(tail, trackId).reverse();
@@ -101,9 +102,11 @@ function measureDurationMs(head: Excerpt, tail: Excerpt): number {
       (entry) => entry.trackId === trackId && entry.type.kind === 'video',
     );
     // An audio packet holds any number of frames, so the spacing does not give the length of the last one.
-    endMs = Math.max(endMs, lastMs + (isVideo ? Math.min(lastMs - previousMs, previousMs - earlierMs) : 0));
+    const trackEndMs = lastMs + (isVideo ? Math.min(lastMs - previousMs, previousMs - earlierMs) : 0);
+    endMs = Math.max(endMs, trackEndMs);
+    if (isVideo && lastMs > 0) videoEndMs ??= trackEndMs;
   }
-  return endMs - startMs;
+  return { durationMs: endMs - startMs, videoEndMs: videoEndMs && videoEndMs - startMs };
 }
 
 /** Describes a file from its first and last packets. */
@@ -121,7 +124,7 @@ export async function probeElementaryStreams(
   const tail = parseExcerpt(await source.readRange(Math.max(source.sizeBytes - TAIL_BYTES, 0), TAIL_BYTES));
 
   return {
-    durationMs: measureDurationMs(head, tail),
+    ...measureTiming(head, tail),
     video,
     audioTracks: head.declarations.flatMap(({ trackId, type, language }) => {
       if (type.kind !== 'audio') return [];

@@ -1,6 +1,6 @@
 import { listInfoFacts } from '@/lib/media/infoRows';
 import { formatAudioTrack, formatSubtitleTrack } from '@/lib/media/labels';
-import { getLanguageName, normalizeLanguage } from '@/lib/media/language';
+import { getLanguageName, getLanguageVariant, normalizeLanguage } from '@/lib/media/language';
 import type { AudioTrackInfo } from '@/lib/media/types';
 import { createAudioTrack, createMediaInfo, createSubtitleTrack, createVideo } from '@/test/fakes/data';
 
@@ -24,9 +24,19 @@ test.each([
 });
 
 test.each([
+  ['zh-Hant-TW', 'Traditional'],
+  ['pt-BR', 'BR'],
+  ['es-419', 'Latin America'],
+  ['eng', undefined],
+])('describes the variant of the language tag %s as %s', (tag, expected) => {
+  expect(getLanguageVariant(tag)).toBe(expected);
+});
+
+test.each([
   ['es', 'Spanish'],
   ['el', 'Greek'],
-  ['yue', 'YUE'],
+  ['yue', 'Cantonese'],
+  ['qaa', 'QAA'],
 ])('names the language %s as %s', (code, expected) => {
   expect(getLanguageName(code)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import type { Recipe } from '@/lib/editor/recipe';
@@ -6,7 +7,7 @@ import { ExportError, FileError, PlaybackError } from '@/lib/errors';
 import type { Transcoder } from '@/services/exporter';
 import type { ExportDependencies } from '@/services/runExportJob';
 
-import { createTestExporter, exportFile } from '../support/exportFile';
+import { createTestExporter, exportFile, testDirectory } from '../support/exportFile';
 import { inspectFile, readFrameIndices } from '../support/measureVideo';
 import { createFixture, createIndexedVideo, getToneInputArgs } from '../support/videoFixtures';
 
@@ -188,6 +189,30 @@ describe('verification', () => {
       expect(readFrameIndices(outputPath)).toHaveLength(50);
     },
   );
+
+  test('accepts a Matroska source whose subtitle outlasts its picture and sound', async () => {
+    const subtitleArgs = ['-f', 'srt', '-i', 'pipe:0'];
+    const longSubtitlePath = createFixture(
+      'longSubtitle.mkv',
+      ['-i', sourcePath, ...subtitleArgs, '-c', 'copy'],
+      Buffer.from('1\n00:00:03,000 --> 00:00:09,000\nThe end\n'),
+    );
+
+    const { outputPath } = await exportFile(longSubtitlePath, { isLossless: true });
+
+    expect(readFrameIndices(outputPath)).toHaveLength(100);
+  });
+
+  test('refuses to copy a download whose second half is still zero-filled', async () => {
+    const zeroFilledPath = path.join(testDirectory, 'zeroFilled.mp4');
+    const bytes = readFileSync(sourcePath);
+    writeFileSync(zeroFilledPath, bytes.fill(0, bytes.length >> 1));
+
+    expect(await runFailingExport(zeroFilledPath, { isLossless: true })).toEqual({
+      code: 'corrupt_container',
+      files: [],
+    });
+  });
 
   test('accepts the reversal of a source whose picture starts after its sound', async () => {
     const latePicturePath = createCopy('latePicture.mkv', [

@@ -121,6 +121,26 @@ describe('trims and cuts', () => {
   });
 });
 
+describe('a segment that starts during a still frame', () => {
+  // Frame 5 is on display from 0.2 s to 3.2 s.
+  const timing = 'settb=1/1000,setpts=N*40+gt(N\\,5)*2960';
+  const sourcePath = createIndexedVideo('still.mkv', {
+    frameCount: 10,
+    args: ['-vf', timing, '-fps_mode', 'passthrough', '-enc_time_base', '1/1000', '-t', '10'],
+  });
+
+  test('shows that frame until the next one is due, after a cut', async () => {
+    const { outputPath } = await exportFile(sourcePath, { cutRanges: [{ startMs: 80, endMs: 2_000 }] });
+
+    expect(readFrameIndices(outputPath)).toEqual([0, 1, 5, 6, 7, 8, 9]);
+    expect(readFrameTimesMs(outputPath).slice(2, 4).map(Math.round)).toEqual([80, 1_280]);
+  });
+
+  test('is that frame alone when it holds no other', async () => {
+    expect(await exportFrameIndices(sourcePath, { trimStartMs: 1_000, trimEndMs: 2_000 })).toEqual([5]);
+  });
+});
+
 describe('speed', () => {
   test.each([
     [0.25, 16_000],
