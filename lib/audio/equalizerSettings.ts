@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const BAND_COUNT = 10;
+const BAND_COUNT = 10;
 export const MAX_GAIN_DB = 12;
 
 const gainDbSchema = v.pipe(v.number(), v.minValue(-MAX_GAIN_DB), v.maxValue(MAX_GAIN_DB));

@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/lib/media/types';
 import { clamp } from '@/utils/math';
 
-export const MIN_LOOP_DURATION_MS = 1_000;
+const MIN_LOOP_DURATION_MS = 1_000;
 /** A decoder can report a position slightly before a seek target, which must not count as leaving the loop. */
 const SEEK_TOLERANCE_MS = 250;
 

@@ -21,7 +21,7 @@ function collapseWhitespace(whitespace: string): string {
 }
 
 /** Joins spans of one style, and removes the doubled and outer whitespace that removing tags leaves. */
-export function normalizeSpans(spans: readonly CueSpan[]): CueSpan[] {
+function normalizeSpans(spans: readonly CueSpan[]): CueSpan[] {
   const result: CueSpan[] = [];
   let pendingWhitespace = '';
   for (const span of spans) {

@@ -41,7 +41,7 @@ export const ENCODING_NAMES = {
 
 export type Encoding = keyof typeof ENCODING_NAMES;
 
-export function isEncoding(name: unknown): name is Encoding {
+function isEncoding(name: unknown): name is Encoding {
   return typeof name === 'string' && Object.hasOwn(ENCODING_NAMES, name);
 }
 

@@ -7,7 +7,7 @@ import { decodeLongText, detectEncoding, type Encoding } from './encodings';
 import { parseTimedText } from './timedText';
 import type { CueReader, UnparsedCue } from './types';
 
-export const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
+const MAX_SUBTITLE_FILE_BYTES = 20_000_000;
 /** Null padding, terminal colour codes and DOS end-of-file marks, which a font would draw as boxes. */
 const CONTROL_CODES = /\x1b\[[\d;]{0,16}m|[\0-\x08\x0e-\x1f]/g;
 
