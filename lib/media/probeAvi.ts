@@ -9,6 +9,8 @@ import type { ByteSource } from './types';
 
 const HEADER_LIST_OFFSET = 12;
 const MAX_CHUNK_COUNT = 256;
+/** What ffmpeg leaves as a stream's length when it wrote to a pipe. */
+const UNKNOWN_STREAM_LENGTH = 2 ** 30;
 
 interface Chunk {
   /** For a list, its type. */
@@ -47,7 +49,8 @@ function addStream(info: ContainerInfo, chunks: Chunk[], trackId: number): void 
   const kind = header.readFourCc();
   const scale = header.skip(16).readUintLittleEndian(4);
   const unitsPerSecond = header.readUintLittleEndian(4) / scale;
-  const durationMs = (header.skip(4).readUintLittleEndian(4) * 1000) / unitsPerSecond;
+  const unitCount = header.skip(4).readUintLittleEndian(4);
+  const durationMs = unitCount === UNKNOWN_STREAM_LENGTH ? 0 : (unitCount * 1000) / unitsPerSecond;
 
   if (kind === 'vids' && !info.video) {
     const video = parseBitmapInfo(getPayload('strf'));

@@ -7,6 +7,7 @@ const AAC_RATES_HZ = [
   96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350,
 ];
 const AAC_CHANNELS = [0, 1, 2, 3, 4, 5, 6, 8, 0, 0, 0, 7, 8, 24, 8, 0];
+const AAC_LOW_COMPLEXITY_TYPE = 2;
 const AAC_SBR_TYPE = 5;
 const AAC_PARAMETRIC_STEREO_TYPE = 29;
 const AC3_RATES_HZ = [48000, 44100, 32000, 24000];
@@ -23,11 +24,26 @@ function readAacSampleRate(reader: BitReader): number {
   return rateIndex === 15 ? reader.readBits(24) : (AAC_RATES_HZ[rateIndex] ?? 0);
 }
 
+/** Counts the channels of a `program_config_element`, which describes a layout that has no standard index. */
+function readAacProgramChannels(reader: BitReader): number {
+  const elementCount = reader.skip(10).readBits(4) + reader.readBits(4) + reader.readBits(4);
+  let channels = reader.readBits(2);
+  reader.skip(7);
+  for (const mixdownBitCount of [4, 4, 3]) if (reader.readFlag()) reader.skip(mixdownBitCount);
+  for (let index = 0; index < elementCount; index += 1) {
+    channels += reader.readFlag() ? 2 : 1;
+    reader.skip(4);
+  }
+  return channels;
+}
+
 function readAacConfig(reader: BitReader): AudioFormat {
   const objectType = reader.readBits(5);
   if (objectType === 31) reader.skip(6);
   const coreRateHz = readAacSampleRate(reader);
-  const channels = AAC_CHANNELS[reader.readBits(4)];
+  const layoutIndex = reader.readBits(4);
+  const hasProgramConfig = layoutIndex === 0 && objectType === AAC_LOW_COMPLEXITY_TYPE;
+  const channels = hasProgramConfig ? readAacProgramChannels(reader.skip(3)) : AAC_CHANNELS[layoutIndex];
   const hasParametricStereo = objectType === AAC_PARAMETRIC_STEREO_TYPE;
   return {
     codec: 'aac',
@@ -36,7 +52,7 @@ function readAacConfig(reader: BitReader): AudioFormat {
   };
 }
 
-/** Parses an `AudioSpecificConfig`. `channels` is 0 for a custom layout. */
+/** Parses an `AudioSpecificConfig`. `channels` is 0 for a custom layout of HE-AAC. */
 export function parseAacConfig(config: Uint8Array): AudioFormat {
   return readAacConfig(new BitReader(config));
 }

@@ -54,8 +54,12 @@ function addPacket(excerpt: Excerpt, packet: Uint8Array): void {
 function listDeclarations(excerpt: Excerpt): StreamDeclaration[] {
   const getSection = (packetId: number): Uint8Array =>
     concatBytes(getStreamData(excerpt, packetId).chunks.slice(0, MAX_SECTION_PACKET_COUNT));
+  const getStreamStart = (packetId: number): Uint8Array | undefined =>
+    getStreamData(excerpt, packetId).chunks[0];
   const mapPacketIds = parseOptional(() => parseProgramAssociation(getSection(ASSOCIATION_PACKET_ID))) ?? [];
-  const programs = mapPacketIds.map((packetId) => parseOptional(() => parseProgramMap(getSection(packetId))));
+  const programs = mapPacketIds.map((packetId) =>
+    parseOptional(() => parseProgramMap(getSection(packetId), getStreamStart)),
+  );
   return programs.find((declarations) => declarations?.length) ?? [];
 }
 

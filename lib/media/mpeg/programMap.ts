@@ -75,7 +75,16 @@ function getPrivateType(descriptors: Map<number, Uint8Array>): StreamType | unde
   );
 }
 
-export function parseProgramMap(payload: Uint8Array): StreamDeclaration[] {
+/** ffmpeg writes AAC into an M2TS file as private data with no descriptor. Only the ADTS sync word shows it. */
+function detectPrivateType(streamStart: Uint8Array = new Uint8Array(0)): StreamType | undefined {
+  const isAdts = streamStart[0] === 0xff && (streamStart[1] & 0xf6) === 0xf0;
+  return isAdts ? { kind: 'audio', framing: 'aac' } : undefined;
+}
+
+export function parseProgramMap(
+  payload: Uint8Array,
+  getStreamStart: (trackId: number) => Uint8Array | undefined,
+): StreamDeclaration[] {
   const reader = readSectionBody(payload).skip(2);
   reader.skip(reader.readUint(2) & 0xfff);
   const declarations: StreamDeclaration[] = [];
@@ -83,7 +92,10 @@ export function parseProgramMap(payload: Uint8Array): StreamDeclaration[] {
     const typeCode = reader.readUint(1);
     const trackId = reader.readUint(2) & 0x1fff;
     const descriptors = readDescriptors(reader);
-    const type = typeCode === PRIVATE_DATA_TYPE ? getPrivateType(descriptors) : TYPES_BY_CODE[typeCode];
+    const type =
+      typeCode === PRIVATE_DATA_TYPE
+        ? (getPrivateType(descriptors) ?? detectPrivateType(getStreamStart(trackId)))
+        : TYPES_BY_CODE[typeCode];
     const language = descriptors.get(DESCRIPTOR_TAGS.language) ?? descriptors.get(DESCRIPTOR_TAGS.subtitling);
     if (type) declarations.push({ trackId, type, language: language && decodeUtf8(language.subarray(0, 3)) });
   }

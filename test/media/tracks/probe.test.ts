@@ -16,13 +16,14 @@ test.each([
   ['a.mp4', `${H264} -c:a aac -movflags frag_keyframe+empty_moov -g 5`, 'mp4', 'h264', 'aac', 1],
   ['a.mp4', `${H264} -c:a aac -movflags frag_keyframe+skip_trailer -g 5`, 'mp4', 'h264', 'aac', 1],
   ['a.mov', '-c:v prores -c:a pcm_s24le -ac 2', 'mov', 'prores', 'pcm', 2],
-  ['a.mov', `${H264} -c:a aac -ac 6`, 'mov', 'h264', 'aac', 6],
+  ['a.mov', `${H264} -c:a aac -ch_layout 6.1`, 'mov', 'h264', 'aac', 7],
   ['a.3gp', '-c:v h263 -c:a aac', '3gp', 'h263', 'aac', 1],
   ['a.mkv', `${HEVC} -c:a flac -ac 2`, 'mkv', 'hevc', 'flac', 2],
   ['a.webm', '-c:v libvpx -deadline realtime -c:a libopus -live 1', 'webm', 'vp8', 'opus', 1],
   ['a.ts', `${H264} -c:a ac3 -ac 6`, 'ts', 'h264', 'ac3', 6],
   ['a.ts', `${HEVC} -c:a aac -ac 2 -mpegts_flags latm`, 'ts', 'hevc', 'aac', 2],
   ['a.m2ts', '-c:v mpeg2video -c:a eac3 -ac 2', 'ts', 'mpeg2', 'eac3', 2],
+  ['a.m2ts', `${H264} -c:a aac -pes_payload_size 0`, 'ts', 'h264', 'aac', 1],
   ['a.vob', '-c:v mpeg2video -c:a ac3 -ac 2', 'ps', 'mpeg2', 'ac3', 2],
   ['a.mpg', '-c:v mpeg1video -c:a mp2', 'ps', 'mpeg2', 'mp2', 1],
   ['a.avi', '-c:v mpeg4 -c:a mp3 -ac 2', 'avi', 'mpeg4', 'mp3', 2],
@@ -126,6 +127,29 @@ test('measures a transport stream whose 33-bit clock wraps', async () => {
   const info = await probeGenerated('a.ts', VIDEO_INPUT, H264, '-output_ts_offset 95441.8');
 
   expect(info.durationMs).toBe(1000);
+});
+
+test('counts the duration of a Matroska file from 0 when it declares only the span of its blocks', async () => {
+  const bytes = generateFile('a.mkv', VIDEO_INPUT, H264, '-output_ts_offset 10');
+  bytes.writeDoubleBE(1000, bytes.indexOf(Buffer.of(0x44, 0x89, 0x88)) + 3);
+
+  expect((await probeMedia(createMemorySource(bytes))).durationMs).toBe(11_000);
+});
+
+test('reports no duration for an AVI file whose header has a placeholder length', async () => {
+  expect((await probeGenerated('a.avi', VIDEO_INPUT, '-c:v mpeg4 -seekable 0')).durationMs).toBe(0);
+});
+
+test.each(['a.flv', 'a.ts'])('finds where the picture of %s ends before its sound', async (fileName) => {
+  const { videoEndMs = 0 } = await probeGenerated(
+    fileName,
+    VIDEO_INPUT,
+    AUDIO_INPUT,
+    H264,
+    '-c:a aac -vf trim=end=0.4',
+  );
+
+  expect(Math.abs(videoEndMs - 400)).toBeLessThan(100);
 });
 
 test('reports an MP4 that ends before its moov box as corrupt', async () => {
