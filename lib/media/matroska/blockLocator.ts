@@ -1,8 +1,7 @@
-import { ignoreMediaError } from '../byteReader';
 import { createBufferedSource } from '../byteSource';
 import type { ByteSource, TimeRange } from '../types';
 import { type Block, findClusterOffset, readBlock, readCluster, scanBlocks } from './clusters';
-import { type CueIndex, type IndexEntry, readCueIndex } from './cueIndex';
+import { type CueIndex, type IndexEntry, openCueIndex } from './cueIndex';
 import type { Segment } from './segment';
 
 /** How long before a range a block can start and still be found. The index makes a long look-back cheap. */
@@ -47,12 +46,15 @@ async function readIndexedBlock(context: TrackContext, entry: IndexEntry): Promi
 
 async function locateByIndex(context: TrackContext, index: CueIndex, range: TimeRange): Promise<Block[]> {
   const { tickMs } = context.segment;
-  const entries = index
-    .listEntries((range.startMs - INDEXED_LOOKBACK_MS) / tickMs, range.endMs / tickMs)
-    .filter(
-      ({ timeTicks, durationTicks }) =>
-        (timeTicks + (durationTicks || SCANNED_LOOKBACK_MS / tickMs)) * tickMs > range.startMs,
-    );
+  const recentEntries = await index.listEntries(
+    (range.startMs - INDEXED_LOOKBACK_MS) / tickMs,
+    range.endMs / tickMs,
+  );
+  if (!(await index.hasEntries())) return locateByScan(context, range);
+  const entries = recentEntries.filter(
+    ({ timeTicks, durationTicks }) =>
+      (timeTicks + (durationTicks || SCANNED_LOOKBACK_MS / tickMs)) * tickMs > range.startMs,
+  );
 
   const blocksByOffset = new Map<number, Block>();
   for (const entry of entries) {
@@ -65,8 +67,6 @@ async function locateByIndex(context: TrackContext, index: CueIndex, range: Time
 
 /** Follows the index where it covers the track, and otherwise scans the block headers around the range. */
 export async function createBlockLocator(context: TrackContext): Promise<BlockLocator> {
-  const index = await readCueIndex(context.source, context.segment, context.trackNumber).catch(
-    ignoreMediaError,
-  );
-  return (range) => (index?.hasEntries ? locateByIndex(context, index, range) : locateByScan(context, range));
+  const index = await openCueIndex(context.source, context.segment, context.trackNumber);
+  return (range) => (index ? locateByIndex(context, index, range) : locateByScan(context, range));
 }

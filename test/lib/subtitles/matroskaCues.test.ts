@@ -39,6 +39,13 @@ test('reads cues whose offset is past 4 GB in under 50 KB', async () => {
   expect(source.totals.requestedBytes).toBeLessThan(50_000);
 });
 
+test('reads under 60 KB of an index of 200 KB', async () => {
+  const source = createCountingSource(createMemorySource(createMatroskaBytes({ cues: createCues(2000) })));
+
+  expect(await readTexts(source, 12_002_000, 12_020_000)).toEqual(['Line 1200', 'Line 1201']);
+  expect(source.totals.requestedBytes).toBeLessThan(60_000);
+});
+
 test('reads less than a tenth of a file without an index to reach its middle', async () => {
   const cues = createCues(200);
   const source = createCountingSource(createMatroskaSource({ cues, frameBytes: 500_000, index: 'none' }));
