@@ -33,13 +33,19 @@ export function ProjectActions({
   onClose,
 }: ProjectActionsProps): ReactNode {
   const { mediaStore } = useServices();
-  const { exports, notifications, playback, projects } = useStores();
+  const { access, exports, library, notifications, playback, projects } = useStores();
   const shareVideo = useShareVideo();
   const { id, status, outputUri, error } = project;
 
   function closeAndRun(action: () => unknown): void {
     onClose();
     action();
+  }
+
+  function requestAccess(): Promise<void> {
+    return library.permissionStatus$.peek() === 'partial'
+      ? access.changeSelection()
+      : access.openSystemSettings();
   }
 
   function runWithOutput(uri: string, action: (output: VideoItem) => unknown): void {
@@ -56,6 +62,13 @@ export function ProjectActions({
         <Notice tone="error" text={`${getErrorText(error).title}. ${getErrorText(error).detail}`} />
       )}
       <View>
+        {problem === 'hidden' && (
+          <ActionRow
+            icon="lock-open-outline"
+            label="Allow access"
+            onPress={() => closeAndRun(requestAccess)}
+          />
+        )}
         {video && <ActionRow icon="content-cut" label="Open in editor" onPress={() => closeAndRun(onEdit)} />}
         {video && canRetryProject(project) && (
           <ActionRow

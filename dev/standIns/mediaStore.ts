@@ -12,7 +12,7 @@ import { pickFiles } from './fileSystem';
 import { applyScenario, assertOnDevice } from './libraryScenario';
 import { createPermissions } from './permissions';
 import type { Scenario } from './scenario';
-import { callServer, DEVICE_URI, MEDIA_URI } from './serverClient';
+import { callServer, DEVICE_URI, getMediaUri, MEDIA_URI } from './serverClient';
 import { leaveApp } from './system';
 
 const SLOW_SCAN_MS = 8_000;
@@ -68,8 +68,13 @@ export function createMediaStore(scenario: Scenario, fileSystem: FileSystemServi
       videoId,
     }),
     async getVideo(uri) {
-      const listedEntry = entries.find(({ video }) => video.uri === uri);
-      if (listedEntry) return listedEntry.video;
+      const listedVideo = readableVideos.find((video) => video.uri === uri);
+      if (listedVideo) return listedVideo;
+      // Another app grants access to the file that it hands over.
+      const isHandedOver = scenario.openWith !== undefined && uri === getMediaUri(scenario.openWith);
+      if (!isHandedOver && entries.some(({ video }) => video.uri === uri)) {
+        throw new FileError('permission_denied', `uri=${uri} is outside the selected videos`);
+      }
       assertOnDevice(uri, scenario);
       return (await callServer('getVideo', uri)).video;
     },

@@ -183,6 +183,17 @@ describe('Projects', () => {
     expect(screen.getByText('No access')).toBeOnTheScreen();
   });
 
+  test('offers the selection for a source outside it', async () => {
+    const { services } = await renderProjects({
+      prepare: (services) => void (services.mediaStore.state.permissionStatus = 'partial'),
+    });
+    await pressControl('More for Canyon road');
+
+    await pressControl('Allow access');
+
+    expect(services.mediaStore.changeSelection).toHaveBeenCalledTimes(1);
+  });
+
   test('retries an interrupted export with its recipe', async () => {
     const { services } = await renderProjects({
       recipe: { trimStartMs: 4_000 },
