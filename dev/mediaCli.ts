@@ -5,6 +5,7 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import * as v from 'valibot';
 
+import { selectAspect } from '@/lib/editor/crop';
 import { createDefaultRecipe, recipeSchema, type Recipe } from '@/lib/editor/recipe';
 import { CodedError, ExportError } from '@/lib/errors';
 import { findLosslessBlocker } from '@/lib/export/lossless';
@@ -20,6 +21,13 @@ import { createNodeFileSystem } from './node/fileSystem';
 const USAGE = `Usage: npm run -s media -- probe INPUT_FILE
        npm run -s media -- extract-subtitles INPUT_FILE [TRACK_INDEX]
        npm run -s media -- export INPUT_FILE RECIPE_FILE OUTPUT_FILE`;
+
+const recipeFileSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.check((json) => !Array.isArray(json), 'Expected an object'),
+  v.partial(v.strictObject(recipeSchema.entries)),
+);
 
 /** npm runs scripts in the project's root, and passes the caller's directory as `INIT_CWD`. */
 function resolvePath(filePath: string): string {
@@ -37,13 +45,14 @@ async function extractSubtitles(source: ByteSource, trackIndex = '0'): Promise<o
 }
 
 async function readRecipe(recipePath: string, mediaInfo: MediaInfo): Promise<Recipe> {
-  const json: unknown = JSON.parse(await readFile(resolvePath(recipePath), 'utf8'));
-  const result = v.safeParse(v.partial(v.strictObject(recipeSchema.entries)), json);
-  if (Array.isArray(json) || !result.success) {
-    const reason = result.issues ? v.summarize(result.issues) : 'Expected an object';
+  const result = v.safeParse(recipeFileSchema, await readFile(resolvePath(recipePath), 'utf8'));
+  if (!result.success) {
+    const reason = v.summarize(result.issues);
     throw new ExportError('invalid_recipe', `RECIPE_FILE=${recipePath} is not a recipe:\n${reason}`);
   }
-  return { ...createDefaultRecipe(mediaInfo), ...result.output };
+  const { aspect, ...recipe } = { ...createDefaultRecipe(mediaInfo), ...result.output };
+  // As in the editor, an aspect preset takes effect through the crop that it selects.
+  return { ...recipe, ...(aspect && !recipe.crop ? selectAspect(recipe, aspect, mediaInfo) : { aspect }) };
 }
 
 async function exportFile(
@@ -51,6 +60,9 @@ async function exportFile(
   [inputPath, recipePath, outputPath]: string[],
 ): Promise<object> {
   if (existsSync(resolvePath(outputPath))) throw new Error(`OUTPUT_FILE=${outputPath} already exists`);
+  if (!existsSync(path.dirname(resolvePath(outputPath)))) {
+    throw new Error(`The directory of OUTPUT_FILE=${outputPath} does not exist`);
+  }
   const sourceUri = getFileUri(inputPath);
   const mediaInfo = await probeMedia(await openByteSource(fileSystem, sourceUri));
   const recipe = await readRecipe(recipePath, mediaInfo);

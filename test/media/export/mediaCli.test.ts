@@ -3,7 +3,7 @@ import { existsSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { testDirectory } from '../support/exportFile';
-import { getFileChecksum, listIntegers, readFrameIndices } from '../support/measureVideo';
+import { getFileChecksum, inspectFile, listIntegers, readFrameIndices } from '../support/measureVideo';
 import { createIndexedVideo } from '../support/videoFixtures';
 
 const sourcePath = createIndexedVideo('source.mp4');
@@ -43,6 +43,14 @@ test('export merges a partial recipe over the default', () => {
 
   expect(JSON.parse(stdout)).toEqual({ exportMode: 'transcode', estimatedBytes: 95_625 });
   expect(readFrameIndices(path.join(testDirectory, 'trimmed.mp4'))).toEqual(listIntegers(75, 99));
+});
+
+test('export crops to an aspect preset that has no crop', () => {
+  runExport({ aspect: '1:1', trimEndMs: 500 }, 'square.mp4');
+
+  expect(inspectFile(path.join(testDirectory, 'square.mp4')).streams).toMatchObject([
+    { width: 96, height: 96 },
+  ]);
 });
 
 test('export never overwrites its input, even through a link', () => {
