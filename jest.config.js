@@ -23,6 +23,8 @@ const createNodeProject = (displayName, testMatch) => ({
   moduleNameMapper,
   modulePathIgnorePatterns,
   testEnvironment: 'node',
+  // A global is slow to look up in Jest's sandbox, and the audio code calls Math for every sample.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.m?[jt]sx?$': SWC_TRANSFORM },
   transformIgnorePatterns: ignoreAllExcept(ESM_PACKAGES),
 });

@@ -72,8 +72,9 @@ async function* decodeSegments(
   signal: AbortSignal,
 ): AsyncGenerator<Buffer> {
   const { track, downmixMatrices } = plan.audio;
+  const decoder = createFfmpegAudioDecoder();
   for (const { startMs, endMs } of plan.segments) {
-    const stream = await createFfmpegAudioDecoder().openStream({
+    const stream = await decoder.openStream({
       uri: source.uri,
       track,
       startMs,
