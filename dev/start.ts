@@ -6,6 +6,7 @@ import { startPreview } from './preview';
 import { ensureSamples } from './samples/generate';
 
 const DEFAULT_PORT = 8081;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 function assertFfmpeg(): void {
   if (['ffmpeg', 'ffprobe'].some((program) => spawnSync(program, ['-version']).error)) {
@@ -28,7 +29,16 @@ async function getMediaDirectory(): Promise<string> {
   return path.resolve(directory);
 }
 
+/** npm passes a signal only to the shell that runs the script, and that shell exits without passing it on. */
+function exitWithParentProcess(): void {
+  const parentId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentId) process.kill(process.pid, 'SIGTERM');
+  }, PARENT_POLL_INTERVAL_MS).unref();
+}
+
 async function main(): Promise<void> {
+  if (process.env.npm_lifecycle_event) exitWithParentProcess();
   assertFfmpeg();
   const port = getPort();
   const mediaDirectory = await getMediaDirectory();

@@ -1,4 +1,5 @@
 import { ExportError, PlaybackError } from '@/lib/errors';
+import { REMUXABLE_CONTAINERS } from '@/lib/media/remux/formats';
 import type { DecoderCapabilities } from '@/lib/media/types';
 import type { AudioDecoder, PcmRequest } from '@/services/audioDecoder';
 import type { Transcoder } from '@/services/exporter';
@@ -13,9 +14,11 @@ const POLL_INTERVAL_MS = 100;
 const SLOW_ENCODER_MS = 30_000;
 
 export function createThumbnailService(capabilities: DecoderCapabilities): ThumbnailService {
+  // The phone's service remuxes an excerpt of a container that its decoders cannot open.
+  const containers = [...capabilities.containers, ...REMUXABLE_CONTAINERS];
   return {
     async createThumbnail({ sourceUri, outputUri, ...options }) {
-      if (!(await openFile(sourceUri, capabilities)).isVideoDecodable) {
+      if (!(await openFile(sourceUri, { ...capabilities, containers })).isVideoDecodable) {
         throw new PlaybackError('unsupported_video_codec', `No decoder reads the video of ${sourceUri}`);
       }
       await callServer('createThumbnail', sourceUri, outputUri, options);
