@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 export const KEY_PREFIX = 'offcut/';
 
 const envelopeSchema = v.pipe(
