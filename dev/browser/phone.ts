@@ -2,7 +2,7 @@ import type { Browser, Page, Request } from 'playwright-core';
 
 import type { Scenario } from '@/dev/standIns/scenario';
 
-export const DEFAULT_PREVIEW_URL = 'http://localhost:8081';
+const DEFAULT_PREVIEW_URL = 'http://localhost:8081';
 
 /** Insets are those of an iPhone SE and of an iPhone 14. */
 const SCREENS = {

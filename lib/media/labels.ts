@@ -58,7 +58,7 @@ export const AUDIO_CODEC_NAMES: Record<AudioCodec, string> = {
   unknown: 'Unknown',
 };
 
-export const SUBTITLE_FORMAT_NAMES: Record<SubtitleFormat, string> = {
+const SUBTITLE_FORMAT_NAMES: Record<SubtitleFormat, string> = {
   srt: 'SRT',
   ass: 'ASS',
   webvtt: 'WebVTT',
@@ -114,7 +114,7 @@ function formatUniqueLabel<Track extends TrackInfo>(
 }
 
 /** `AAC 5.1`. */
-export function formatAudioFormat({ codec, channels }: AudioTrackInfo): string {
+function formatAudioFormat({ codec, channels }: AudioTrackInfo): string {
   return `${AUDIO_CODEC_NAMES[codec]} ${CHANNEL_LAYOUT_NAMES[channels] ?? `${channels} channels`}`.trim();
 }
 

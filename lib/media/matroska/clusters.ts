@@ -55,7 +55,7 @@ export async function readCluster(source: ByteSource, offset: number): Promise<C
 }
 
 /** Searches the bytes from `startOffset` for the first cluster that starts before `endOffset`. */
-export async function findCluster(
+async function findCluster(
   source: ByteSource,
   startOffset: number,
   endOffset = source.sizeBytes,
