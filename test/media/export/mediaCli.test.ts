@@ -71,3 +71,21 @@ test('export names a misspelt recipe field and writes nothing', () => {
   });
   expect(existsSync(path.join(testDirectory, 'invalid.mp4'))).toBe(false);
 });
+
+test('export names a recipe file that is not JSON', () => {
+  writeFileSync(path.join(testDirectory, 'truncated.json'), '{"trimStartMs":');
+
+  expect(runCli('export', 'source.mp4', 'truncated.json', 'invalid.mp4')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(
+      /^invalid_recipe: RECIPE_FILE=truncated.json is not a recipe:\n.*Invalid JSON/,
+    ),
+  });
+});
+
+test('export names a missing output directory', () => {
+  expect(runExport({}, 'missing/output.mp4')).toMatchObject({
+    status: 1,
+    stderr: 'The directory of OUTPUT_FILE=missing/output.mp4 does not exist\n',
+  });
+});
