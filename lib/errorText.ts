@@ -68,6 +68,19 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText> = {
     title: "This file can't be trimmed",
     detail: 'It has no index to jump through. Export it whole first, then trim the new file.',
   },
+  source_not_copyable: {
+    title: "Lossless can't copy this video",
+    detail: 'Its picture or sound is stored in an unusual way. Turn Lossless off, then export again.',
+  },
+  timestamp_offset: {
+    title: 'This video is part of a longer stream',
+    detail:
+      "Its time doesn't start at zero, so it can only be copied. Export it with Lossless on, then edit the new file.",
+  },
+  unknown_duration: {
+    title: "This video's length is unknown",
+    detail: "The file doesn't say how long it is. Convert it in another app, then open the new file.",
+  },
   target_size_too_small: {
     title: 'That size is too small',
     detail: 'Choose a larger size or trim the video first.',

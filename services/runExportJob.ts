@@ -1,6 +1,6 @@
 import { measureNormalizeGain } from '@/lib/audio/normalize';
 import type { Recipe } from '@/lib/editor/recipe';
-import { ExportError, getErrorCode } from '@/lib/errors';
+import { ExportError, getErrorCode, type ErrorCode } from '@/lib/errors';
 import { throwIfCancelled } from '@/lib/export/cancellation';
 import { createCopyPlan, createExportPlan, createTranscodePlan } from '@/lib/export/createExportPlan';
 import { getRetryBitrateBps } from '@/lib/export/encoding';
@@ -24,6 +24,12 @@ const PREPARE_SHARE = 0.15;
 const NORMALIZE_SHARE = 0.1;
 const WRITE_SHARE = 0.98;
 const MAX_FIT_ATTEMPT_COUNT = 4;
+/** What the remuxer reports for a track that it cannot read. */
+const UNREADABLE_TRACK_CODES: ErrorCode[] = [
+  'no_video_track',
+  'unsupported_video_codec',
+  'unsupported_audio_codec',
+];
 
 export interface ExportDependencies {
   fileSystem: FileSystemService;
@@ -48,7 +54,7 @@ export async function runExportJob(dependencies: ExportDependencies, job: Export
   const source = await openByteSource(fileSystem, job.sourceUri);
   const { plan, writtenFrameSpan } =
     initialPlan.exportMode === 'copy'
-      ? await copySource(fileSystem, job, source)
+      ? await copySource(fileSystem, job, source).catch(throwCopyError)
       : { plan: await transcodeSource(dependencies, job, source, initialPlan) };
 
   const output = await openByteSource(fileSystem, job.outputUri);
@@ -85,6 +91,13 @@ async function transcodeSource(
   const { fileSystem, transcoder, audioDecoder, playableSources } = dependencies;
   const { recipe, mediaInfo, outputUri, signal } = job;
   const stages = createProgressStages(job.onProgress);
+  // A transcoder selects frames by their timestamps, so it would drop the end of this source, or all of it.
+  if (mediaInfo.hasTimestampOffset) {
+    throw new ExportError(
+      'timestamp_offset',
+      "The fragmented MP4's timestamps do not start at 0, so it needs isLossless=true",
+    );
+  }
 
   await checkStorage(fileSystem, initialPlan);
   const playable = await playableSources.prepare(job.sourceUri, mediaInfo, {
@@ -155,6 +168,13 @@ function getDecodableTrack(
     'unsupported_audio_codec',
     `No decoder for codec=${codec} of audioTrackIndex=${index}`,
   );
+}
+
+/** The probe has found H.264 and AAC, so the cause is their storage, such as zlib compression or a private stream. */
+function throwCopyError(error: Error): never {
+  if (!UNREADABLE_TRACK_CODES.includes(getErrorCode(error, 'io_failure'))) throw error;
+  const message = `The remuxer cannot read a track of the source, so it needs isLossless=false: ${error.message}`;
+  throw new ExportError('source_not_copyable', message, { cause: error });
 }
 
 /** The decoder's own code is worded for playback, which continues after it. */

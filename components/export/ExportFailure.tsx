@@ -42,6 +42,7 @@ export function ExportFailure({
     retry: { label: 'Back', onPress: onBack },
     grantPermission: { label: 'Open settings', onPress: access.openSystemSettings },
     changeOutput: { label: 'Change size', onPress: onBack },
+    changeLossless: { label: 'Change options', onPress: onBack },
     edit: { label: 'Change the edit', onPress: onEdit },
     none: { label: 'Close', onPress: onClose },
   }[getRecoveryAction(errorCode)];

@@ -11,6 +11,7 @@ export const MAX_REVERSE_DURATION_MS = 600_000;
 
 export type RecipeProblemCode =
   | 'no_video_track'
+  | 'unknown_duration'
   | 'trim_out_of_range'
   | 'trim_too_short'
   | 'cut_out_of_range'
@@ -51,6 +52,10 @@ function checkTracks({ audioTrackIndex }: Recipe, mediaInfo: MediaInfo): RecipeP
 }
 
 function checkTrim({ trimStartMs, trimEndMs }: Recipe, { durationMs }: MediaInfo): RecipeProblem | null {
+  if (durationMs === 0) {
+    const text = "This file doesn't say how long it is. Convert it in another app first.";
+    return { code: 'unknown_duration', text };
+  }
   if (trimStartMs < 0 || trimEndMs > Math.ceil(durationMs)) {
     return { code: 'trim_out_of_range', text: 'The trim reaches outside the video. Move its handles in.' };
   }

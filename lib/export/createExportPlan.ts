@@ -28,8 +28,9 @@ export function createExportPlan(recipe: Recipe, mediaInfo: MediaInfo, normalize
   const problem = findRecipeProblem(recipe, mediaInfo);
   if (problem) {
     const { code, text } = problem;
-    const errorCode = code === 'no_video_track' || code === 'target_size_too_small' ? code : 'invalid_recipe';
-    throw new ExportError(errorCode, `Recipe has problem=${code}: ${text}`);
+    const isErrorCode =
+      code === 'no_video_track' || code === 'unknown_duration' || code === 'target_size_too_small';
+    throw new ExportError(isErrorCode ? code : 'invalid_recipe', `Recipe has problem=${code}: ${text}`);
   }
   return isLosslessExport(recipe, mediaInfo)
     ? createCopyPlan(recipe, mediaInfo)

@@ -40,6 +40,7 @@ export interface ContainerInfo {
   container: Container;
   durationMs: number;
   videoEndMs?: number;
+  hasTimestampOffset?: boolean;
   captureTimeMs?: number;
   video?: VideoDescription;
   audioTracks: AudioDescription[];
@@ -85,13 +86,14 @@ function createTrackInfo(track: TrackDescription<TrackInfo>, index: number): Tra
 }
 
 export function createMediaInfo(info: ContainerInfo, sizeBytes: number): MediaInfo {
-  const { video, videoEndMs, captureTimeMs = 0 } = info;
+  const { video, videoEndMs, hasTimestampOffset, captureTimeMs = 0 } = info;
   const durationMs = Math.round(toFinite(info.durationMs));
   return {
     container: info.container,
     sizeBytes,
     durationMs,
     ...(videoEndMs !== undefined && { videoEndMs: Math.round(toFinite(videoEndMs)) }),
+    ...(hasTimestampOffset && { hasTimestampOffset }),
     bitrateBps: durationMs > 0 ? Math.round((sizeBytes * 8000) / durationMs) : 0,
     videoCodec: video?.codec ?? null,
     ...(video ? getDisplayedSize(video) : { width: 0, height: 0 }),

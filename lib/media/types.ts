@@ -78,6 +78,8 @@ export interface MediaInfo {
   durationMs: number;
   /** Where the picture ends, which the sound can outlast. Only FLV and MPEG streams have it. */
   videoEndMs?: number;
+  /** Set for a fragmented MP4 whose timestamps start far from 0. `durationMs` counts from its first sample. */
+  hasTimestampOffset?: boolean;
   bitrateBps: number;
   /** Null for a file with no video track, whose `width`, `height` and `frameRate` are 0. */
   videoCodec: VideoCodec | null;

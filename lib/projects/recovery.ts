@@ -2,13 +2,16 @@ import type { ErrorCode } from '@/lib/errors';
 
 import type { Project } from './project';
 
-type RecoveryAction = 'retry' | 'grantPermission' | 'changeOutput' | 'edit' | 'none';
+type RecoveryAction = 'retry' | 'grantPermission' | 'changeOutput' | 'changeLossless' | 'edit' | 'none';
 
 const RECOVERY_ACTIONS: Partial<Record<ErrorCode, RecoveryAction>> = {
   album_refused: 'grantPermission',
   permission_denied: 'grantPermission',
 
   target_size_too_small: 'changeOutput',
+
+  source_not_copyable: 'changeLossless',
+  timestamp_offset: 'changeLossless',
 
   invalid_recipe: 'edit',
   source_not_seekable: 'edit',
@@ -21,6 +24,7 @@ const RECOVERY_ACTIONS: Partial<Record<ErrorCode, RecoveryAction>> = {
   no_playable_track: 'none',
   no_video_track: 'none',
   unknown_container: 'none',
+  unknown_duration: 'none',
   unsupported_container: 'none',
   unsupported_video_codec: 'none',
 };

@@ -17,12 +17,10 @@ export type SessionState =
 
 function assertEditable({ videoCodec, width, height, durationMs }: MediaInfo): void {
   if (videoCodec === null) throw new ExportError('no_video_track', 'videoCodec is null');
-  if (!(width > 0 && height > 0 && durationMs >= 1)) {
-    throw new MediaError(
-      'corrupt_container',
-      `Invalid width=${width}, height=${height} or durationMs=${durationMs}`,
-    );
+  if (!(width > 0 && height > 0)) {
+    throw new MediaError('corrupt_container', `Invalid width=${width} or height=${height}`);
   }
+  if (durationMs === 0) throw new ExportError('unknown_duration', 'The container states no durationMs');
 }
 
 /** Opens `request` on a player of its own. Returns the function that cancels the opening or closes the editor. */

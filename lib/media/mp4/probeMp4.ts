@@ -8,6 +8,8 @@ import { listSubtitleTracks, type Mp4Movie, type Mp4Track, readMovie } from './m
 import { parseAudioEntry, parseSubtitleEntry, parseVideoEntry } from './sampleEntries';
 
 const FRAME_HEADER_BYTES = 16;
+/** Longer than any encoder's delay. */
+const MAX_START_DELAY_MS = 1000;
 
 function getContainer(brand: string): Container {
   if (brand === '' || brand === 'qt  ') return 'mov';
@@ -58,6 +60,15 @@ function getDurationMs(movie: Mp4Movie, timings: Map<number, FragmentTiming>): n
   return (timings.size === 0 && movie.durationMs) || Math.max(0, ...trackDurationsMs);
 }
 
+/** A segment of a stream keeps the stream's clock, so all of its tracks start late. */
+function hasTimestampOffset(movie: Mp4Movie, timings: Map<number, FragmentTiming>): boolean {
+  const delaysMs = movie.tracks.flatMap(({ trackId, timescale, durationMs }) => {
+    const startTicks = timings.get(trackId)?.startTicks;
+    return startTicks === undefined ? [] : [(startTicks * 1000) / timescale - durationMs];
+  });
+  return delaysMs.length > 0 && Math.min(...delaysMs) > MAX_START_DELAY_MS;
+}
+
 export async function probeMp4(source: ByteSource): Promise<ContainerInfo> {
   const movie = await readMovie(source);
   const timings = await readFragmentTimings(source, movie);
@@ -69,6 +80,7 @@ export async function probeMp4(source: ByteSource): Promise<ContainerInfo> {
   return {
     container: getContainer(movie.brand),
     durationMs: getDurationMs(movie, timings),
+    hasTimestampOffset: hasTimestampOffset(movie, timings),
     captureTimeMs: movie.creationTimeMs,
     video: videoTrack && {
       ...parseVideoEntry(videoTrack),

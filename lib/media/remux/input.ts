@@ -14,6 +14,7 @@ import {
 
 import { CodedError, ExportError, MediaError } from '@/lib/errors';
 
+import { probeMp4 } from '../mp4/probeMp4';
 import type { ByteSource } from '../types';
 
 /** Frame times are fractional and recipes hold whole milliseconds. */
@@ -49,7 +50,7 @@ export async function readMedia<Result>(
     yieldThread: () => yieldThread(source),
   });
   try {
-    return await read(await createReader(input));
+    return await read(await createReader(input, source));
   } catch (error) {
     if (error instanceof CodedError) throw error;
     throw new MediaError('corrupt_container', `Reading packets failed: ${String(error)}`, { cause: error });
@@ -66,11 +67,18 @@ export async function yieldThread(source: ByteSource): Promise<void> {
   await source.readRange(0, 1);
 }
 
-async function createReader(input: Input): Promise<MediaReader> {
+/** The clock of a transport stream or of a stream segment starts anywhere. Positions count from its first sample. */
+async function getOriginTimestamp(input: Input, source: ByteSource): Promise<number> {
+  const format = await input.getFormat();
+  const hasTimestampOffset =
+    format === MPEG_TS || (format === MP4 && (await probeMp4(source)).hasTimestampOffset);
+  return hasTimestampOffset ? input.getFirstTimestamp() : 0;
+}
+
+async function createReader(input: Input, source: ByteSource): Promise<MediaReader> {
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) throw new ExportError('no_video_track', 'The container has no video track');
-  // A transport stream's clock starts anywhere, and players count from its first sample.
-  const originTimestamp = (await input.getFormat()) === MPEG_TS ? await input.getFirstTimestamp() : 0;
+  const originTimestamp = await getOriginTimestamp(input, source);
   return {
     input,
     videoTrack,

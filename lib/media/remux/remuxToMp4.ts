@@ -24,7 +24,7 @@ const YIELD_INTERVAL_MS = 12;
 
 export interface RemuxOptions {
   mediaInfo: MediaInfo;
-  /** Starts on a keyframe or at 0, and ends on a keyframe or at the end of the source. */
+  /** Starts on a keyframe or at 0, and ends on a keyframe or after the start of the last frame. */
   range: TimeRange;
   /** They follow the video track in the output, in this order. */
   audioTrackIndices: number[];
@@ -49,7 +49,7 @@ export function remuxToMp4(
   return readMedia(source, 'sequential', async (reader) => {
     const output = createOutput(writeBytes, options);
     const firstPacket = await findStartPacket(reader, options.range);
-    const interval = await getCopyInterval(reader, firstPacket, options.range);
+    const interval = await getCopyInterval(reader, firstPacket, options);
     const videoCopy = await addVideoCopy(output, reader, options.mediaInfo.rotation, firstPacket, interval);
     const copies: TrackCopy[] = [videoCopy];
     for (const trackIndex of options.audioTrackIndices) {
@@ -99,11 +99,10 @@ async function findStartPacket(reader: MediaReader, { startMs }: TimeRange): Pro
 async function getCopyInterval(
   reader: MediaReader,
   firstPacket: EncodedPacket,
-  { startMs, endMs }: TimeRange,
+  { range: { startMs, endMs }, mediaInfo }: RemuxOptions,
 ): Promise<CopyInterval> {
-  const endTimestamp = (await isAfterLastFrame(reader, endMs))
-    ? Infinity
-    : reader.toTimestamp(endMs - TIMESTAMP_TOLERANCE_MS);
+  const isSourceEnd = endMs >= mediaInfo.durationMs && (await isAfterLastFrame(reader, endMs));
+  const endTimestamp = isSourceEnd ? Infinity : reader.toTimestamp(endMs - TIMESTAMP_TOLERANCE_MS);
   return startMs > 0
     ? { originTimestamp: firstPacket.timestamp, startTimestamp: firstPacket.timestamp, endTimestamp }
     : { originTimestamp: reader.toTimestamp(0), startTimestamp: -Infinity, endTimestamp };

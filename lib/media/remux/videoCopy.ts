@@ -1,10 +1,10 @@
-import { EncodedPacket, EncodedVideoPacketSource, type Output } from 'mediabunny';
+import { EncodedPacket, EncodedVideoPacketSource, type EncodedPacketSink, type Output } from 'mediabunny';
 
 import { ExportError, MediaError } from '@/lib/errors';
 
 import type { Rotation } from '../types';
 import type { FrameSpan } from './frameTimes';
-import type { MediaReader } from './input';
+import { TIMESTAMP_TOLERANCE_MS, type MediaReader } from './input';
 import type { CopyInterval, TrackCopy } from './trackCopy';
 
 const MAX_TIMESCALE_HZ = 90_000;
@@ -42,13 +42,15 @@ export async function addVideoCopy(
 
   const metadata = { decoderConfig };
   const toOutputMs = (timestamp: number): number => (timestamp - originTimestamp) * 1000;
+  const finalFrame = await findFinalFrame(videoSink, endTimestamp);
+  let finalDuration: number | undefined;
   let lastFrame = { timestamp: firstPacket.timestamp, duration: firstPacket.duration };
   return {
     sink: videoSink,
     nextPacket: firstPacket,
     copiedTimestamp: -Infinity,
     isPastEnd: ({ type, timestamp }) => type === 'key' && timestamp >= endTimestamp,
-    write({ data, type, timestamp, duration }) {
+    write({ data, type, timestamp, duration: sourceDuration }) {
       // In an open GOP, frames shown before the first keyframe refer to frames that are not copied.
       if (timestamp < firstPacket.timestamp) return undefined;
       if (data.length >= ZERO_PREFIX_BYTES && !data.subarray(0, ZERO_PREFIX_BYTES).some(Boolean)) {
@@ -57,7 +59,10 @@ export async function addVideoCopy(
           `The video packet at timestamp=${timestamp} is zero-filled`,
         );
       }
-      if (timestamp > lastFrame.timestamp) lastFrame = { timestamp, duration };
+      // The muxer keeps only the duration of the last packet in decode order, which may be a later B-frame.
+      if (timestamp === finalFrame?.timestamp) finalDuration = finalFrame.duration;
+      const duration = finalDuration ?? sourceDuration;
+      if (timestamp >= lastFrame.timestamp) lastFrame = { timestamp, duration };
       return packetSource.add(new EncodedPacket(data, type, timestamp - originTimestamp, duration), metadata);
     },
     close: () => packetSource.close(),
@@ -67,4 +72,20 @@ export async function addVideoCopy(
       lastFrameEndMs: toOutputMs(lastFrame.timestamp + lastFrame.duration),
     }),
   };
+}
+
+/** The last frame before `endTimestamp`, lasting until then. Matroska may give a still the default duration. */
+async function findFinalFrame(
+  videoSink: EncodedPacketSink,
+  endTimestamp: number,
+): Promise<Pick<EncodedPacket, 'timestamp' | 'duration'> | null> {
+  if (endTimestamp === Infinity) return null;
+  const packet = await videoSink.getPacket(endTimestamp, { metadataOnly: true });
+  if (!packet) return null;
+  const toleranceSeconds = TIMESTAMP_TOLERANCE_MS / 1000;
+  const duration = endTimestamp + toleranceSeconds - packet.timestamp;
+  // The range is in whole milliseconds, so a matching source duration is the more exact one.
+  return Math.abs(duration - packet.duration) > toleranceSeconds
+    ? { timestamp: packet.timestamp, duration }
+    : packet;
 }

@@ -9,7 +9,7 @@ import type { ExportDependencies } from '@/services/runExportJob';
 
 import { createTestExporter, exportFile, testDirectory } from '../support/exportFile';
 import { inspectFile, readFrameIndices } from '../support/measureVideo';
-import { createFixture, createIndexedVideo, getToneInputArgs } from '../support/videoFixtures';
+import { createFixture, createIndexedVideo, getToneInputArgs, runFfmpeg } from '../support/videoFixtures';
 
 type Override = (services: ExportDependencies) => Partial<ExportDependencies>;
 
@@ -133,6 +133,36 @@ describe('undecodable tracks', () => {
 
     expect(await runFailingExport(proresPath, {})).toEqual({ code: 'unsupported_video_codec', files: [] });
   });
+});
+
+describe('a source that the remuxer cannot read', () => {
+  test('AAC in a private stream of an M2TS is named as not copyable', async () => {
+    expect(await runFailingExport(createCopy('private.m2ts'), { isLossless: true })).toEqual({
+      code: 'source_not_copyable',
+      files: [],
+    });
+  });
+
+  test('zlib-compressed Matroska video is named as not copyable', async () => {
+    // ContentEncodings > ContentEncoding > ContentCompression > ContentCompAlgo=0 replaces the track's Name.
+    const zlibEncoding = Buffer.from('6d808a62408750348442548100', 'hex');
+    const zlibPath = createCopy('zlib.mkv', ['-write_crc32', '0', '-metadata:s:v', 'title=ten__bytes']);
+    const bytes = readFileSync(zlibPath);
+    zlibEncoding.copy(bytes, bytes.indexOf('ten__bytes') - 3);
+    writeFileSync(zlibPath, bytes);
+
+    expect(await runFailingExport(zlibPath, { isLossless: true })).toEqual({
+      code: 'source_not_copyable',
+      files: [],
+    });
+  });
+});
+
+test('a piped AVI is refused for its unknown duration', async () => {
+  const pipedPath = path.join(testDirectory, 'piped.avi');
+  writeFileSync(pipedPath, runFfmpeg(['-i', sourcePath, '-t', '1', '-an', '-f', 'avi', 'pipe:1']));
+
+  expect(await runFailingExport(pipedPath, {})).toEqual({ code: 'unknown_duration', files: [] });
 });
 
 describe('verification', () => {

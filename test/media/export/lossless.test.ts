@@ -120,6 +120,37 @@ test('starts cleanly on the keyframe of an open GOP', async () => {
   expect(readChecksums(outputPath, 'v:0')).toEqual(readChecksums(sourcePath, 'v:0').slice(24));
 });
 
+test.each([
+  ['during a still', 'lt(n,25)+gte(n,75)', 3_500, 3_000],
+  ['after the last frame', 'lt(n,25)', 2_000, 2_000],
+])('holds the final frame of a Matroska trim that ends %s', async (_, selection, trimEndMs, expectedMs) => {
+  const sourcePath = createFixture(`still${trimEndMs}.mkv`, [
+    ...['-i', mp4Path, '-vf', `select='${selection}'`, '-fps_mode', 'vfr'],
+    ...[...FAST_H264_ARGS, '-g', '25', '-sc_threshold', '0', '-c:a', 'copy'],
+  ]);
+  const { outputPath } = await exportFile(sourcePath, { isLossless: true, trimEndMs });
+
+  expect(Number(inspectFile(outputPath).streams[0].duration) * 1000).toBeCloseTo(expectedMs, -2);
+  expect(getDurationMs(outputPath)).toBeCloseTo(expectedMs, -2);
+});
+
+describe('a fragmented MP4 whose timestamps start at 100 s', () => {
+  const sourcePath = createFixture('segment.mp4', [
+    ...['-i', mp4Path, '-c', 'copy', '-output_ts_offset', '100'],
+    ...['-movflags', 'frag_keyframe+empty_moov+frag_discont+delay_moov'],
+  ]);
+
+  test('is copied from its first sample', async () => {
+    const { outputPath } = await exportFile(sourcePath, { isLossless: true });
+
+    expect(readFrameIndices(outputPath)).toEqual(listIntegers(0, 124));
+  });
+
+  test('is refused for a transcode', async () => {
+    await expect(exportFile(sourcePath)).rejects.toMatchObject({ code: 'timestamp_offset' });
+  });
+});
+
 test("keeps the source's rotation", async () => {
   const sourcePath = createFixture('rotated.mp4', [
     '-i',

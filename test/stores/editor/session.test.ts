@@ -100,7 +100,8 @@ test('releases its player on closing', async () => {
 test.each([
   ['no_video_track', { videoCodec: null, width: 0, height: 0 }],
   ['unsupported_container', { container: 'wmv' }],
-  ['corrupt_container', { durationMs: 0 }],
+  ['corrupt_container', { width: 0 }],
+  ['unknown_duration', { durationMs: 0 }],
 ] as const)('fails with errorCode=%s', async (errorCode, overrides) => {
   const context = await createTestStores();
   jest.spyOn(context.stores.mediaInfos, 'loadInfo').mockResolvedValue(createMediaInfo(overrides));
