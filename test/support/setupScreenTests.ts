@@ -1,3 +1,6 @@
+// Imported here, because its hooks must be registered before a test first loads it lazily.
+import '@testing-library/react-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',
