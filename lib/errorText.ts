@@ -64,10 +64,6 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText> = {
     title: "This sound can't be exported",
     detail: "This phone can't decode the audio track. Choose another track or mute the video.",
   },
-  source_not_seekable: {
-    title: "This file can't be trimmed",
-    detail: 'It has no index to jump through. Export it whole first, then trim the new file.',
-  },
   source_not_copyable: {
     title: "Lossless can't copy this video",
     detail: 'Its picture or sound is stored in an unusual way. Turn Lossless off, then export again.',

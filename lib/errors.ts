@@ -19,7 +19,6 @@ export type ExportErrorCode =
   | 'unsupported_container'
   | 'unsupported_video_codec'
   | 'unsupported_audio_codec'
-  | 'source_not_seekable'
   | 'source_not_copyable'
   | 'timestamp_offset'
   | 'unknown_duration'

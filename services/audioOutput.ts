@@ -1,2 +1,2 @@
 /** Declared in `lib/`, because the sync controller consumes them. */
-export type { AudioGraph, AudioOutput, PcmQueue, PcmQueueOptions } from '@/lib/audio/graphTypes';
+export type { AudioGraph, AudioOutput, PcmQueueOptions } from '@/lib/audio/graphTypes';

@@ -14,7 +14,6 @@ const RECOVERY_ACTIONS: Partial<Record<ErrorCode, RecoveryAction>> = {
   timestamp_offset: 'changeLossless',
 
   invalid_recipe: 'edit',
-  source_not_seekable: 'edit',
   unsupported_audio_codec: 'edit',
 
   corrupt_container: 'none',

@@ -95,5 +95,3 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions, fileSystem:
 
   return { ...service, state, findVideo, getMediaInfo, emitChange: () => emitter.emit('change', undefined) };
 }
-
-export type FakeMediaStore = ReturnType<typeof createFakeMediaStore>;

@@ -20,12 +20,6 @@ export const ANDROID_CAPABILITIES: DecoderCapabilities = {
   audioCodecs: ['aac', 'mp3', 'opus', 'vorbis', 'flac', 'amr', 'pcm'],
 };
 
-export const IOS_CAPABILITIES: DecoderCapabilities = {
-  containers: ['mp4', 'mov', '3gp'],
-  videoCodecs: ['h264', 'hevc', 'mpeg4'],
-  audioCodecs: ['aac', 'mp3', 'ac3', 'eac3', 'flac', 'alac', 'pcm'],
-};
-
 type DescribeSource = (uri: string) => LoadResult;
 
 /** Time passes only through `advance`, with no timer, as on a locked Android phone. */
