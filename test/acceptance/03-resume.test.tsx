@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advancePlayback, exitPlayer } from '@/test/support/player';
 import { playVideo, pressControl, renderApp } from '@/test/support/renderApp';
 
-test('a video left at 3:20 appears in Continue watching and reopens at 3:20', async () => {
+test('acceptance 3: a video left at 3:20 appears in Continue watching and reopens at 3:20', async () => {
   const { player } = await renderApp();
   await playVideo();
   advancePlayback(player, 200_000);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advancePlayback, exitPlayer } from '@/test/support/player';
 import { playVideo, pressControl, renderApp } from '@/test/support/renderApp';
 
-test('a video left at 9:40 leaves Continue watching and restarts at 0', async () => {
+test('acceptance 4: a video left at 9:40 leaves Continue watching and restarts at 0', async () => {
   const { player } = await renderApp();
   await playVideo();
   advancePlayback(player, 200_000);

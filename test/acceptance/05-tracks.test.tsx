@@ -42,7 +42,7 @@ const queryCue = (edge: 'top' | 'bottom') => {
   return stack && within(stack).getByTestId('subtitle-text', { includeHiddenElements: true });
 };
 
-test('switching to audio track 2 changes the track that plays', async () => {
+test('acceptance 5: switching to audio track 2 changes the track that plays', async () => {
   const { player } = await openPanel('Audio');
 
   await pressControl('Japanese · AAC 5.1 · Commentary', 'radio');
@@ -51,7 +51,7 @@ test('switching to audio track 2 changes the track that plays', async () => {
   expect(screen.getByRole('radio', { name: 'Japanese · AAC 5.1 · Commentary' })).toBeChecked();
 });
 
-test('enabling subtitles renders the cues of the file for as long as they last', async () => {
+test('acceptance 5: enabling subtitles renders the cues of the file for as long as they last', async () => {
   const { player } = await openPanel('Subtitles');
 
   await pressControl(/^English/, 'radio');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { holdGesture } from '@/test/support/player';
 import { playVideo, pressControl, renderApp } from '@/test/support/renderApp';
 
-test('a long press at 0.5× plays at 2× while held and at 0.5× after release', async () => {
+test('acceptance 6: a long press at 0.5× plays at 2× while held and at 0.5× after release', async () => {
   const { player } = await renderApp();
   await playVideo();
   await pressControl('Playback menu');

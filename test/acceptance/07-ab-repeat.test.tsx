@@ -1,7 +1,7 @@
 import { advancePlayback, openPanel } from '@/test/support/player';
 import { playVideo, pressControl, renderApp } from '@/test/support/renderApp';
 
-test('playback loops between A at 0:10 and B at 0:20', async () => {
+test('acceptance 7: playback loops between A at 0:10 and B at 0:20', async () => {
   const { player } = await renderApp();
   await playVideo();
   await openPanel('A-B repeat: Off');

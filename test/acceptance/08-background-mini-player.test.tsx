@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advancePlayback, pressSystemBack } from '@/test/support/player';
 import { playVideo, pressControl, renderApp, runAndSettle } from '@/test/support/renderApp';
 
-test('sound continues on a locked phone, lock-screen pause works, and back shows the mini player', async () => {
+test('acceptance 8: sound continues on a locked phone, lock-screen pause works, and back shows the mini player', async () => {
   const { player, services } = await renderApp();
   await pressControl('Settings');
   await pressControl('Background audio', 'switch');

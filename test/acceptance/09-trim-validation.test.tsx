@@ -4,7 +4,7 @@ import { dragTimeline, renderEditor } from '@/test/support/editorScreen';
 
 const MESSAGE = 'Keep at least 0.5 s. Move the trim handles further apart.';
 
-test('disables Export with a message when the trim is dragged to 300 ms', async () => {
+test('acceptance 9: disables Export with a message when the trim is dragged to 300 ms', async () => {
   await renderEditor();
 
   await dragTimeline(60_000, 300);
