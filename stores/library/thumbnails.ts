@@ -2,12 +2,15 @@ import type { ColorMatrix } from '@/lib/export/types';
 import { getCacheKey } from '@/lib/library/cacheKey';
 import type { VideoItem } from '@/lib/library/types';
 import type { Services } from '@/services';
+import type { ThumbnailRequest } from '@/services/thumbnails';
 import { hashText } from '@/utils/hash';
 
 const MAX_FILE_COUNT = 1_500;
 const MAX_CONCURRENT_COUNT = 3;
 const POSTER_SIZE_PX = 480;
-const POSTER_POSITION_RATIO = 0.15;
+const POSTER_POSITION_RATIOS = [0.15, 0.4, 0.65];
+/** A frame of one colour compresses to less than this at `POSTER_SIZE_PX`. */
+const MAX_BLANK_POSTER_BYTES = 4_000;
 
 export interface ThumbnailOptions {
   /** Defaults to the poster frame. */
@@ -67,6 +70,21 @@ export function createThumbnailsStore({
     }
   }
 
+  /** Encoders put keyframes on fades from black, so a poster is an exact frame, and a later one if it is blank. */
+  async function createPoster(
+    request: Omit<ThumbnailRequest, 'positionMs' | 'isExact'>,
+    durationMs: number,
+  ): Promise<void> {
+    for (const ratio of POSTER_POSITION_RATIOS) {
+      await thumbnails.createThumbnail({
+        ...request,
+        positionMs: Math.round(durationMs * ratio),
+        isExact: true,
+      });
+      if ((await fileSystem.getSizeBytes(request.outputUri)) > MAX_BLANK_POSTER_BYTES) return;
+    }
+  }
+
   async function createFile(
     fileName: string,
     video: VideoItem,
@@ -74,15 +92,15 @@ export function createThumbnailsStore({
   ): Promise<string | null> {
     try {
       const outputUri = fileSystem.getFileUri('thumbnails', fileName);
-      await thumbnails.createThumbnail({
+      const request = {
         sourceUri: options.sourceUri ?? video.uri,
-        positionMs: options.positionMs ?? Math.round(video.durationMs * POSTER_POSITION_RATIO),
         maxSizePx: options.maxSizePx ?? POSTER_SIZE_PX,
-        // Encoders put keyframes on fades from black, so the nearest keyframe often makes a black poster.
-        isExact: options.isExact ?? options.positionMs === undefined,
         colorMatrix: options.colorMatrix ?? null,
         outputUri,
-      });
+      };
+      const { positionMs, isExact = false } = options;
+      if (positionMs === undefined) await createPoster(request, video.durationMs);
+      else await thumbnails.createThumbnail({ ...request, positionMs, isExact });
       markUsed(fileName, outputUri);
       await evictFiles(MAX_FILE_COUNT);
       return outputUri;

@@ -10,6 +10,8 @@ import { createFakeMediaStore, type FakeMediaStoreOptions } from './mediaStore';
 import { createFakeClock, createFakeLevel, createFakeLifecycle, createFakeStorage } from './system';
 import { ANDROID_CAPABILITIES, createFakeVideoPlayerService } from './videoPlayer';
 
+const THUMBNAIL_SIZE_BYTES = 12_000;
+
 export interface FakeServicesOptions extends FakeMediaStoreOptions {
   capabilities?: DecoderCapabilities;
 }
@@ -49,7 +51,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     systemVolume: createFakeLevel(0.5),
     thumbnails: {
       createThumbnail: jest.fn(async ({ outputUri }: ThumbnailRequest) =>
-        fileSystem.setFile(outputUri, 'jpeg'),
+        fileSystem.setFile(outputUri, new Uint8Array(THUMBNAIL_SIZE_BYTES)),
       ),
     },
     videoPlayer: createFakeVideoPlayerService(clock, capabilities, describeSource),

@@ -63,3 +63,14 @@ test('resolves with null for a frame that cannot be decoded', async () => {
 
   expect(await thumbnails.loadUri(createVideo())).toBeNull();
 });
+
+test('takes a later frame as the poster when the first is blank', async () => {
+  const { services, thumbnails, createThumbnail } = createThumbnails();
+  createThumbnail.mockImplementationOnce(async ({ outputUri }) =>
+    services.fileSystem.setFile(outputUri, new Uint8Array(1_500)),
+  );
+
+  await thumbnails.loadUri(createVideo({ durationMs: 100_000 }));
+
+  expect(createThumbnail.mock.calls.map(([request]) => request.positionMs)).toEqual([15_000, 40_000]);
+});
