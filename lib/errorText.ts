@@ -104,6 +104,12 @@ export function getErrorText(code: ErrorCode): ErrorText {
   return ERROR_TEXTS[code];
 }
 
+/** The title and the detail as one line, for a notice or a snackbar. */
+export function formatErrorText(code: ErrorCode): string {
+  const { title, detail } = getErrorText(code);
+  return `${title}. ${detail}`;
+}
+
 export function isErrorCode(value: unknown): value is ErrorCode {
   return typeof value === 'string' && Object.hasOwn(ERROR_TEXTS, value);
 }

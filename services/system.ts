@@ -14,6 +14,11 @@ export interface Clock {
   getTimeMs(): number;
 }
 
+/** The clock's time in ISO 8601, as stored records hold it. */
+export function getTimestamp(clock: Clock): string {
+  return new Date(clock.getTimeMs()).toISOString();
+}
+
 export interface AppLifecycle {
   /** `isForeground` is false only in the background, not under a system dialog. */
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;

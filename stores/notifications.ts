@@ -1,4 +1,4 @@
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 import { type ErrorCode, getErrorCode } from '@/lib/errors';
 
 import { createState, type ReadonlyState } from './state';
@@ -30,8 +30,7 @@ export function createNotificationsStore(): NotificationsStore {
     current$,
     show,
     showError(error, fallbackCode) {
-      const { title, detail } = getErrorText(getErrorCode(error, fallbackCode));
-      show(`${title}. ${detail}`);
+      show(formatErrorText(getErrorCode(error, fallbackCode)));
     },
     dismiss: () => void current$.set(null),
   };

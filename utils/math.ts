@@ -8,3 +8,8 @@ export function roundToStep(value: number, step: number): number {
   'worklet';
   return Number((Math.round(value / step) * step).toFixed(6));
 }
+
+/** The upper median of a non-empty array. */
+export function getMedian(values: number[]): number {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}

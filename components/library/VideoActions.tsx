@@ -7,6 +7,7 @@ import { ActionRow } from '@/components/ui/ActionRow';
 import { useStores } from '@/contexts/StoresContext';
 import { useShareVideo } from '@/hooks/useShareVideo';
 import type { VideoItem } from '@/lib/library/types';
+import { joinLabels } from '@/lib/media/labels';
 import { getExtension } from '@/utils/fileName';
 import { formatSize, formatTime } from '@/utils/format';
 
@@ -27,11 +28,11 @@ export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoAct
   const isInHistory = useSelector(
     () => watchHistory.entries$.get().has(video.id) || watchHistory.getPlaybackState(video.id) !== undefined,
   );
-  const details = [
+  const detail = joinLabels(
     library.getFolderName(video.folderId),
     video.durationMs > 0 && formatTime(video.durationMs),
     video.sizeBytes > 0 && formatSize(video.sizeBytes),
-  ];
+  );
 
   function toggleFavorite(): void {
     onClose();
@@ -61,7 +62,7 @@ export function VideoActions({ video, onShowInfo, onConvert, onClose }: VideoAct
 
   return (
     <>
-      <SheetVideoHeader video={video} title={video.title} detail={details.filter(Boolean).join(' · ')} />
+      <SheetVideoHeader video={video} title={video.title} detail={detail} />
       <View>
         <ActionRow
           icon={isFavorite ? 'heart-off-outline' : 'heart-outline'}

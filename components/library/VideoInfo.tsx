@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { useMediaInfo } from '@/hooks/useMediaInfo';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 import type { VideoItem } from '@/lib/library/types';
 import { listAudioRows, listInfoFacts, listSubtitleRows } from '@/lib/media/infoRows';
 
@@ -20,14 +20,14 @@ export function VideoInfo({ video }: { video: VideoItem }): ReactNode {
   const { library } = useStores();
   const { mediaInfo, errorCode } = useMediaInfo(video);
   const directoryPath = useSelector(() => library.snapshot$.get().foldersById.get(video.folderId)?.path);
-  const errorText = errorCode && getErrorText(errorCode);
+  const errorText = errorCode && formatErrorText(errorCode);
 
   return (
     <View style={styles.content}>
       <Text variant="title" numberOfLines={2}>
         {video.title}
       </Text>
-      {errorText && <Notice tone="error" text={`${errorText.title}. ${errorText.detail}`} />}
+      {errorText && <Notice tone="error" text={errorText} />}
       {mediaInfo || errorText ? (
         <VideoInfoFacts facts={listInfoFacts(video, mediaInfo)} />
       ) : (

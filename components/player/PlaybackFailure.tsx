@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/ServicesContext';
 import { useStores } from '@/contexts/StoresContext';
 import type { ErrorCode } from '@/lib/errors';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText, getErrorText } from '@/lib/errorText';
 
 /** The failures that lie with access to the file. Every other one lies with its content. */
 const ACCESS_FAILURE_ICONS: Partial<Record<ErrorCode, IconName>> = {
@@ -39,7 +39,7 @@ export function PlaybackFailure({ errorCode, isCompact }: PlaybackFailureProps):
     <EmptyState
       icon={accessIcon ?? 'movie-off-outline'}
       title={accessIcon ? title : "This file can't be played"}
-      message={accessIcon ? detail : `${title}. ${detail}`}
+      message={accessIcon ? detail : formatErrorText(errorCode)}
       isCompact={isCompact}
     >
       {!accessIcon && (

@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useStores } from '@/contexts/StoresContext';
 import type { ProjectSource } from '@/hooks/useProjectSource';
 import { useShareVideo } from '@/hooks/useShareVideo';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 import type { VideoItem } from '@/lib/library/types';
 import type { Project } from '@/lib/projects/project';
 import { canRetryProject } from '@/lib/projects/recovery';
@@ -58,9 +58,7 @@ export function ProjectActions({
   return (
     <>
       {problem && <Notice tone="warning" text={PROBLEM_TEXTS[problem]} />}
-      {error && !problem && (
-        <Notice tone="error" text={`${getErrorText(error).title}. ${getErrorText(error).detail}`} />
-      )}
+      {error && !problem && <Notice tone="error" text={formatErrorText(error)} />}
       <View>
         {problem === 'hidden' && (
           <ActionRow

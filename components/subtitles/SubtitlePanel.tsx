@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { borderWidths, spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/StoresContext';
 import { useColors } from '@/hooks/useColors';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 
 import { SubtitleChoiceList } from './SubtitleChoiceList';
 import { SubtitleDelayControls } from './SubtitleDelayControls';
@@ -20,12 +20,12 @@ export function SubtitlePanel(): ReactNode {
   const { reader, track, encodings } = useSelector(subtitles.active$);
   const errorCode = useSelector(subtitles.errorCode$);
   const isImporting = useSelector(subtitles.isImporting$);
-  const errorText = errorCode && getErrorText(errorCode);
+  const errorText = errorCode && formatErrorText(errorCode);
 
   return (
     <>
       <SubtitleChoiceList />
-      {errorText && <Notice tone="error" text={`${errorText.title}. ${errorText.detail}`} />}
+      {errorText && <Notice tone="error" text={errorText} />}
       <View style={styles.action}>
         <ActionRow
           icon="file-plus-outline"

@@ -51,7 +51,7 @@ export function Slider(props: SliderProps): ReactNode {
   const { haptics } = useServices();
   const [{ width: trackWidth }, handleTrackLayout] = useLayoutSize();
   const getRatio = (target: number): number => (max > min ? clamp((target - min) / (max - min), 0, 1) : 0);
-  const formatPercent = (ratio: number): DimensionValue => `${ratio * 100}%`;
+  const toPercentDimension = (ratio: number): DimensionValue => `${ratio * 100}%`;
 
   function changeValue(target: number): void {
     const nextValue = clamp(roundToStep(target, step), min, max);
@@ -106,8 +106,8 @@ export function Slider(props: SliderProps): ReactNode {
                 styles.fill,
                 {
                   backgroundColor: colors.primary,
-                  left: formatPercent(Math.min(getRatio(origin), getRatio(value))),
-                  width: formatPercent(Math.abs(getRatio(value) - getRatio(origin))),
+                  left: toPercentDimension(Math.min(getRatio(origin), getRatio(value))),
+                  width: toPercentDimension(Math.abs(getRatio(value) - getRatio(origin))),
                 },
               ]}
             />
@@ -115,7 +115,7 @@ export function Slider(props: SliderProps): ReactNode {
               style={[
                 styles.thumb,
                 {
-                  left: formatPercent(getRatio(value)),
+                  left: toPercentDimension(getRatio(value)),
                   backgroundColor: colors.onPrimary,
                   borderColor: colors.onAccent,
                 },

@@ -1,3 +1,5 @@
+import { getMedian } from '@/utils/math';
+
 const SAMPLE_COUNT = 5;
 /** Readings closer together than this share their jitter, and would dominate the median. */
 const MIN_SAMPLE_INTERVAL_MS = 40;
@@ -32,7 +34,7 @@ export function createClockEstimator(): ClockEstimator {
   let lastProgress = { graphTimeMs: 0, programTimeMs: 0 };
 
   function getMedianMs(): number | null {
-    return [...originsMs].sort((first, second) => first - second)[Math.floor(originsMs.length / 2)] ?? null;
+    return originsMs.length > 0 ? getMedian(originsMs) : null;
   }
 
   return {

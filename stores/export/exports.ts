@@ -3,12 +3,14 @@ import isEqual from 'fast-deep-equal';
 
 import type { Recipe } from '@/lib/editor/recipe';
 import { getErrorText } from '@/lib/errorText';
-import { type ErrorCode, ExportError, getErrorCode } from '@/lib/errors';
+import { type ErrorCode, getErrorCode } from '@/lib/errors';
+import { throwIfCancelled } from '@/lib/export/cancellation';
 import { createOutputFileName } from '@/lib/export/fileName';
 import type { VideoItem } from '@/lib/library/types';
 import type { Services } from '@/services';
 import { clearDirectory } from '@/services/fileSystem';
 import type { SavedVideo } from '@/services/mediaStore';
+import { getTimestamp } from '@/services/system';
 import type { CoreStores } from '@/stores/coreStores';
 import type { PlaybackStore } from '@/stores/player/playback';
 import { createState } from '@/stores/state';
@@ -69,7 +71,6 @@ export function createExportsStore(
 
   const getJob = (projectId: string): ExportJob | undefined => jobs$.get()[projectId];
   const hasActiveJob = (): boolean => Object.values(jobs$.get()).some(isJobActive);
-  const getTimestamp = (): string => new Date(clock.getTimeMs()).toISOString();
 
   function setJob(projectId: string, job: ExportJob | undefined): void {
     jobs$.set(opaqueObject({ ...jobs$.peek(), [projectId]: job }));
@@ -95,13 +96,8 @@ export function createExportsStore(
     recipe: Recipe,
     signal: AbortSignal,
   ): Promise<SavedVideo> {
-    function throwIfCancelled(): void {
-      if (signal.aborted)
-        throw new ExportError('cancelled', `Export of projectId=${projectId} was cancelled`);
-    }
-
     const mediaInfo = await mediaInfos.loadInfo(video);
-    throwIfCancelled();
+    throwIfCancelled(signal);
     const outputFileName = createOutputFileName(video.title);
     const { uri, sizeBytes } = await exporter.start(recipe, {
       sourceUri: video.uri,
@@ -109,7 +105,7 @@ export function createExportsStore(
       outputFileName,
     });
     try {
-      throwIfCancelled();
+      throwIfCancelled(signal);
       updateJob(projectId, { progress: 1, isSaving: true });
       const saved = await mediaStore.saveToAlbum(uri);
       return { ...saved, video: { ...saved.video, sizeBytes } };
@@ -153,7 +149,7 @@ export function createExportsStore(
     signal: AbortSignal,
   ): Promise<void> {
     if (signal.aborted) return;
-    updateJob(projectId, { state: 'running', startedAt: getTimestamp() });
+    updateJob(projectId, { state: 'running', startedAt: getTimestamp(clock) });
     backgroundTask.update({ title: video.title, progress: 0 });
     let lastPercent = 0;
     const unsubscribe = exporter.addListener('progress', ({ progress }) => {
@@ -188,7 +184,7 @@ export function createExportsStore(
       const controller = new AbortController();
       controllersByProjectId.set(projectId, controller);
       projects.setExportStatus(projectId, { status: 'exporting' });
-      setJob(projectId, { projectId, recipe, state: 'queued', progress: 0, startedAt: getTimestamp() });
+      setJob(projectId, { projectId, recipe, state: 'queued', progress: 0, startedAt: getTimestamp(clock) });
       queueTail = queueTail.then(() => runJob(projectId, video, recipe, controller.signal));
       return queueTail;
     },

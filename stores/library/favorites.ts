@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Clock } from '@/services/system';
+import { type Clock, getTimestamp } from '@/services/system';
 import type { Persistence } from '@/stores/persistence/persistence';
 import type { ReadonlyState } from '@/stores/state';
 
@@ -18,8 +18,7 @@ export function createFavoritesStore(persistence: Persistence, clock: Clock): Fa
     favorites$: favorites.records$,
     isFavorite: (videoId) => favorites.getRecord(videoId) !== undefined,
     setFavorite(videoId, isFavorite) {
-      if (isFavorite)
-        favorites.setRecord(videoId, { videoId, addedAt: new Date(clock.getTimeMs()).toISOString() });
+      if (isFavorite) favorites.setRecord(videoId, { videoId, addedAt: getTimestamp(clock) });
       else favorites.removeRecords([videoId]);
     },
   };

@@ -7,7 +7,7 @@ import {
   trackedVideoSchema,
 } from '@/lib/library/trackedVideo';
 import type { VideoItem } from '@/lib/library/types';
-import type { Clock } from '@/services/system';
+import { type Clock, getTimestamp } from '@/services/system';
 import type { Persistence } from '@/stores/persistence/persistence';
 import type { ProjectsStore } from '@/stores/projects/projects';
 
@@ -49,13 +49,12 @@ export function createVideoTracker(stores: UserDataStores, clock: Clock): VideoT
   }
 
   function handleMissingVideo(trackedVideo: TrackedVideo): void {
-    const nowMs = clock.getTimeMs();
     if (!trackedVideo.missingSince) {
       trackedVideos.setRecord(trackedVideo.videoId, {
         ...trackedVideo,
-        missingSince: new Date(nowMs).toISOString(),
+        missingSince: getTimestamp(clock),
       });
-    } else if (isRetentionOver(trackedVideo.missingSince, nowMs)) {
+    } else if (isRetentionOver(trackedVideo.missingSince, clock.getTimeMs())) {
       watchHistory.removePlaybackStates([trackedVideo.videoId]);
     }
   }

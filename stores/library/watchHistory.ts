@@ -5,7 +5,7 @@ import {
   playbackStateSchema,
   shouldSavePosition,
 } from '@/lib/player/resume';
-import type { Clock } from '@/services/system';
+import { type Clock, getTimestamp } from '@/services/system';
 import type { Persistence } from '@/stores/persistence/persistence';
 import type { ReadonlyState } from '@/stores/state';
 
@@ -25,7 +25,6 @@ export interface WatchHistoryStore {
 export function createWatchHistoryStore(persistence: Persistence, clock: Clock): WatchHistoryStore {
   const entries = persistence.createVideoCollection('history', historyEntrySchema);
   const playbackStates = persistence.createVideoCollection('playbackStates', playbackStateSchema);
-  const getTimestamp = (): string => new Date(clock.getTimeMs()).toISOString();
 
   function addEntry(entry: HistoryEntry): void {
     entries.setRecord(entry.videoId, entry);
@@ -38,7 +37,7 @@ export function createWatchHistoryStore(persistence: Persistence, clock: Clock):
     playbackStates$: playbackStates.records$,
     getPlaybackState: playbackStates.getRecord,
     removePlaybackStates: playbackStates.removeRecords,
-    recordPlay: (videoId) => addEntry({ videoId, playedAt: getTimestamp() }),
+    recordPlay: (videoId) => addEntry({ videoId, playedAt: getTimestamp(clock) }),
 
     savePosition(videoId, positionMs, durationMs) {
       if (!shouldSavePosition(positionMs, durationMs)) return;
@@ -46,7 +45,7 @@ export function createWatchHistoryStore(persistence: Persistence, clock: Clock):
         videoId,
         positionMs: Math.round(positionMs),
         durationMs: Math.round(durationMs),
-        lastPlayedAt: getTimestamp(),
+        lastPlayedAt: getTimestamp(clock),
         completed: isCompleted(positionMs, durationMs),
       });
     },

@@ -1,7 +1,7 @@
 import type { Recipe } from '@/lib/editor/recipe';
 import type { VideoItem } from '@/lib/library/types';
 import { type Project, projectSchema } from '@/lib/projects/project';
-import type { Clock } from '@/services/system';
+import { type Clock, getTimestamp } from '@/services/system';
 import type { Persistence } from '@/stores/persistence/persistence';
 import type { ReadonlyState } from '@/stores/state';
 
@@ -23,11 +23,10 @@ export interface ProjectsStore {
 
 export function createProjectsStore(persistence: Persistence, clock: Clock): ProjectsStore {
   const projects = persistence.createCollection('projects', projectSchema);
-  const getTimestamp = (): string => new Date(clock.getTimeMs()).toISOString();
 
   function addDraft(source: Pick<Project, 'sourceVideoId' | 'sourceUri' | 'title'>, recipe: Recipe): string {
     const id = `${clock.getTimeMs().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
-    const timestamp = getTimestamp();
+    const timestamp = getTimestamp(clock);
     projects.setRecord(id, {
       ...source,
       id,
@@ -62,7 +61,7 @@ export function createProjectsStore(persistence: Persistence, clock: Clock): Pro
 
     saveRecipe(projectId, recipe) {
       const status = projects.getRecord(projectId)?.status === 'exporting' ? 'exporting' : 'draft';
-      updateProject(projectId, { recipe, status, error: undefined, updatedAt: getTimestamp() });
+      updateProject(projectId, { recipe, status, error: undefined, updatedAt: getTimestamp(clock) });
     },
 
     replaceVideo(previousVideo, { id, uri, title }) {
